@@ -1,0 +1,55 @@
+import type {Certificate} from '../schemas/certificate';
+import {DUE_STATES, type CertificateStatus, type DueState} from '../schemas/enums';
+import {countDaysBetween, type CalendarDate} from './calendarDate';
+
+/** Fixed threshold of `due_soon`; independent of the user's `reminderDays`. */
+const DUE_SOON_DAYS = 30;
+
+export interface DueDates {
+  dueDate: CalendarDate | null;
+  windowStart?: CalendarDate | null;
+  windowEnd?: CalendarDate | null;
+}
+
+/** A due state, or the certificate status that is displayed in its stead. */
+export type DisplayState = DueState | Exclude<CertificateStatus, 'valid'>;
+
+/** Returns null when `item` has no due date and no open window, so it never reads as `ok`. */
+export function getDueState(item: DueDates, today: CalendarDate): DueState | null {
+  const {dueDate, windowStart, windowEnd} = item;
+  if (dueDate !== null && dueDate < today) {
+    return 'overdue';
+  }
+  if (windowStart && windowEnd && windowStart <= today && today <= windowEnd) {
+    return 'in_window';
+  }
+  if (dueDate === null) {
+    return null;
+  }
+  return countDaysBetween(today, dueDate) <= DUE_SOON_DAYS ? 'due_soon' : 'ok';
+}
+
+/** Returns the most severe of `states`, or null when there is none. */
+export function getWorstState(states: readonly (DueState | null)[]): DueState | null {
+  return DUE_STATES.find(state => states.includes(state)) ?? null;
+}
+
+/** Returns `certificateStatus` when it is set and not `valid`; otherwise the due state. */
+export function getDisplayState(
+  item: DueDates & {certificateStatus?: CertificateStatus | null},
+  today: CalendarDate,
+): DisplayState | null {
+  const status = item.certificateStatus ?? 'valid';
+  return status === 'valid' ? getDueState(item, today) : status;
+}
+
+/** Returns null for a valid certificate with no expiry. */
+export function getCertificateState(
+  {expiryDate, windowStart, windowEnd, status}: Certificate,
+  today: CalendarDate,
+): DisplayState | null {
+  return getDisplayState(
+    {dueDate: expiryDate, windowStart, windowEnd, certificateStatus: status},
+    today,
+  );
+}

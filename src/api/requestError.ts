@@ -1,0 +1,23 @@
+import type {ErrorBody, ErrorCode} from '@keelmark/core';
+
+/**
+ * `offline` covers every failure to get an answer from the Keelmark server: no network, a timeout,
+ * a 5xx status, or a response from another host such as a captive portal.
+ */
+export type RequestErrorCode = ErrorCode | 'offline' | 'cancelled';
+
+export class RequestError extends Error {
+  override readonly name = 'RequestError';
+
+  constructor(
+    readonly code: RequestErrorCode,
+    message: string,
+    readonly fields: NonNullable<ErrorBody['fields']> = {},
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorCode(error: unknown, code: RequestErrorCode): boolean {
+  return error instanceof RequestError && error.code === code;
+}

@@ -1,0 +1,5 @@
+import {createRequiredContext} from '@utils/createRequiredContext';
+
+import type {Device} from './device';
+
+export const [DeviceContext, useDevice] = createRequiredContext<Device>('DeviceContext');
