@@ -1,0 +1,4 @@
+declare module '*.ttf' {
+  const uri: string;
+  export default uri;
+}
