@@ -3,7 +3,7 @@ import {DUE_STATES, type CertificateStatus, type DueState} from '../schemas/enum
 import {countDaysBetween, type CalendarDate} from './calendarDate';
 
 /** Fixed threshold of `due_soon`; independent of the user's `reminderDays`. */
-const DUE_SOON_DAYS = 30;
+export const DUE_SOON_DAYS = 30;
 
 export interface DueDates {
   dueDate: CalendarDate | null;

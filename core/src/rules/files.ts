@@ -30,3 +30,21 @@ export function detectFileType(header: Uint8Array): DetectedFileType | null {
   // PDF readers accept a signature that starts anywhere in the first 1,024 bytes.
   return text.includes('%PDF-') ? 'application/pdf' : null;
 }
+
+export const FILE_EXTENSIONS = {
+  'application/pdf': 'pdf',
+  'image/jpeg': 'jpg',
+  'image/png': 'png',
+  'text/markdown': 'md',
+} as const;
+export type FileMime = keyof typeof FILE_EXTENSIONS;
+
+/** Keeps a name of four-byte characters under the usual limit of 255 bytes. */
+const MAX_FILE_NAME_CHARACTERS = 60;
+
+/** Builds a readable file name from `title` that is valid on every file system. */
+export function createFileName(title: string, mime: FileMime): string {
+  const words = title.replace(/[\p{Cc}\p{Cf}\s/\\:*?"<>|%#]+/gu, ' ').replace(/^[ .]+/, '');
+  const baseName = Array.from(words).slice(0, MAX_FILE_NAME_CHARACTERS).join('').trim();
+  return `${baseName || 'Document'}.${FILE_EXTENSIONS[mime]}`;
+}

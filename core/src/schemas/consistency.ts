@@ -40,9 +40,14 @@ export function validateCertificateDates(
 }
 
 export function validateSurveyDates(
-  survey: OptionalFields<'windowStart' | 'windowEnd'>,
+  survey: OptionalFields<'dueDate' | 'windowStart' | 'windowEnd'>,
 ): FieldErrors {
-  return validateWindow(survey, 'windowStart', 'windowEnd');
+  const errors = validateWindow(survey, 'windowStart', 'windowEnd');
+  // Without a due date the survey would be no deadline, and its window would pass unnoticed.
+  if (survey.windowEnd && !survey.dueDate) {
+    errors.dueDate = 'A survey with a window needs a due date';
+  }
+  return errors;
 }
 
 export function validateOperationDates(
@@ -64,7 +69,7 @@ export function validateRecommendationDates(
   if (isBefore(clearedDate, imposedDate)) {
     errors.clearedDate = 'The date cleared cannot be before the date imposed';
   }
-  if (clearedDate && status === 'open') {
+  if (clearedDate && status !== 'cleared') {
     errors.clearedDate = 'An open item has no date cleared';
   }
   return errors;

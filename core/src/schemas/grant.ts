@@ -19,6 +19,8 @@ export const grantSchema = z.object({
   userEmail: z.string().nullable(),
   companyId: z.guid().nullable(),
   companyName: z.string().nullable(),
+  /** `companyId`, or the company of the user `userId`. */
+  granteeCompanyId: z.guid().nullable(),
   grantedAt: timestampSchema,
   /** Last day of access, in UTC. */
   expiresOn: z.iso.date().nullable(),
@@ -46,3 +48,12 @@ export const grantQuerySchema = searchQuerySchema.extend({
   companyId: idSchema.optional(),
 });
 export type GrantQuery = z.output<typeof grantQuerySchema>;
+
+/** An active non-staff user who can read a ship now, with one reason for it. */
+export const shipReaderSchema = z.object({
+  userId: z.guid(),
+  email: z.string(),
+  reason: z.enum(['company_grant', 'user_grant', 'flag', 'lookup']),
+  companyName: z.string().nullable(),
+});
+export type ShipReader = z.infer<typeof shipReaderSchema>;

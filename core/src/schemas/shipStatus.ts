@@ -25,3 +25,6 @@ export const shipStatusSchema = shipRecordsSchema.extend({
   revision: z.string(),
 });
 export type ShipStatus = z.infer<typeof shipStatusSchema>;
+
+/** `imo` is not validated here, because an invalid number must reach the lookup log. */
+export const lookupQuerySchema = z.object({imo: z.string().default('')});

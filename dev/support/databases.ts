@@ -1,0 +1,64 @@
+import {randomBytes} from 'node:crypto';
+import {existsSync} from 'node:fs';
+import {loadEnvFile} from '@keelmark/server';
+import pg from 'pg';
+
+/** Debian's socket directory, then that of PostgreSQL's own builds. */
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
+
+const CONNECTION_HELP = `Keelmark needs a running PostgreSQL 15 or later and a role that may create databases.
+Either set DATABASE_URL, such as postgres://user:password@localhost:5432/postgres,
+or create a role for your user. On Debian: sudo -u postgres createuser --createdb $USER`;
+
+/** The URL of the database `name` on the server of `DATABASE_URL`, or on the local socket. */
+export function getDatabaseUrl(name: string): string {
+  loadEnvFile();
+  const host = process.env.PGHOST ?? SOCKET_DIRECTORIES.find(existsSync) ?? 'localhost';
+  const url = new URL(process.env.DATABASE_URL ?? `postgres:///?host=${host}`);
+  url.pathname = `/${name}`;
+  return url.href;
+}
+
+async function runOnServer<Result>(task: (client: pg.Client) => Promise<Result>): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: 10_000,
+  });
+  try {
+    await client.connect();
+    return await task(client);
+  } catch (error) {
+    throw new Error(`${CONNECTION_HELP}\nThe attempt failed with`, {cause: error});
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the UTF-8 database `name` unless it exists, and returns its URL. */
+export async function ensureDatabase(name: string): Promise<string> {
+  await runOnServer(async client => {
+    const {rowCount} = await client.query('select from pg_database where datname = $1', [name]);
+    if (rowCount === 0) {
+      await client.query(
+        `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+      );
+    }
+  });
+  return getDatabaseUrl(name);
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runOnServer(client =>
+    client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
+  );
+}
+
+export interface TestDatabase {
+  url: string;
+  drop: () => Promise<void>;
+}
+
+export async function createTestDatabase(): Promise<TestDatabase> {
+  const name = `keelmark_test_${randomBytes(6).toString('hex')}`;
+  return {url: await ensureDatabase(name), drop: () => dropDatabase(name)};
+}

@@ -1,0 +1,17 @@
+import {openDatabase, type Database} from '../database/connection';
+import {migrateDatabase} from '../database/migrate';
+import {parseSettings, settingsSchema} from '../settings';
+
+/** Runs `task` on the migrated database that `DATABASE_URL` names, then disconnects. */
+export async function runOnDatabase<Result>(
+  task: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const {DATABASE_URL} = parseSettings(settingsSchema.pick({DATABASE_URL: true}));
+  const database = openDatabase(DATABASE_URL);
+  try {
+    await migrateDatabase(database);
+    return await task(database);
+  } finally {
+    await database.destroy();
+  }
+}

@@ -1,0 +1,80 @@
+import type {FastifyBaseLogger} from 'fastify';
+import {CompiledQuery} from 'kysely';
+import PgBoss from 'pg-boss';
+
+import type {Database} from '../database/connection';
+import {acquireTransactionLock} from '../database/expressions';
+import type {CodePurpose} from '../database/tables';
+
+/**
+ * A job names what to send, and its message is composed at delivery. So the queue stores no code,
+ * and access is checked when the mail leaves.
+ */
+export interface MailJob {
+  kind: 'code';
+  purpose: CodePurpose;
+  email: string;
+}
+
+const QUEUE_NAME = 'mail';
+const RETRY_DELAY_SECONDS = 10;
+const RETENTION_MINUTES = 30 * 24 * 60;
+
+/** A queue in PostgreSQL that retries each job until it is delivered, for up to 30 days. */
+export class MailQueue {
+  private readonly boss: PgBoss;
+
+  constructor(
+    databaseUrl: string,
+    private readonly logger: FastifyBaseLogger,
+  ) {
+    this.boss = new PgBoss({connectionString: databaseUrl, max: 2, schedule: false});
+    this.boss.on('error', error => logger.error(`Mail queue failed: ${error.message}`));
+  }
+
+  /** Installs the queue when it is missing, and starts passing jobs to `deliver`. */
+  async start(database: Database, deliver: (job: MailJob) => Promise<void>): Promise<void> {
+    await database.transaction().execute(async transaction => {
+      // Concurrent calls of `createQueue` can deadlock, so servers take turns.
+      await acquireTransactionLock(transaction, 'mail queue installation');
+      await this.boss.start();
+      await this.boss.createQueue(QUEUE_NAME, {
+        name: QUEUE_NAME,
+        retryDelay: RETRY_DELAY_SECONDS,
+        retryLimit: (RETENTION_MINUTES * 60) / RETRY_DELAY_SECONDS,
+        retentionMinutes: RETENTION_MINUTES,
+        expireInSeconds: 120,
+      });
+    });
+
+    const workerId = await this.boss.work<MailJob>(
+      QUEUE_NAME,
+      {pollingIntervalSeconds: 0.5},
+      async jobs => {
+        for (const job of jobs) {
+          await deliver(job.data).catch((error: unknown) => {
+            this.logger.warn(
+              {jobId: job.id},
+              `Mail delivery failed and will be retried: ${String(error)}`,
+            );
+            throw error;
+          });
+        }
+        // Skips the polling interval while there is a backlog.
+        this.boss.notifyWorker(workerId);
+      },
+    );
+  }
+
+  /** Adds `jobs` through `database`; in a transaction, they exist only if it commits. */
+  async enqueue(database: Database, jobs: readonly MailJob[]): Promise<void> {
+    await this.boss.insert(
+      jobs.map(data => ({name: QUEUE_NAME, data})),
+      {db: {executeSql: (text, values) => database.executeQuery(CompiledQuery.raw(text, values))}},
+    );
+  }
+
+  stop(): Promise<void> {
+    return this.boss.stop();
+  }
+}

@@ -1,0 +1,27 @@
+import {sql} from 'kysely';
+
+import {SESSION_IDLE_LIFETIME} from './accounts/sessions';
+import {addToNow} from './database/expressions';
+import type {Services} from './services';
+
+const EXPIRING_TABLES = [
+  'sessions',
+  'access_tokens',
+  'one_time_codes',
+  'attempt_counters',
+] as const;
+
+/** Removes expired rows and abandoned temporary files. Safe to run on several servers at once. */
+export async function runMaintenance({database, fileStore}: Services): Promise<void> {
+  for (const table of EXPIRING_TABLES) {
+    await database
+      .deleteFrom(table)
+      .where('expiresAt', '<', sql<string>`now()`)
+      .execute();
+  }
+  await database
+    .deleteFrom('refresh_tokens')
+    .where('supersededAt', '<', addToNow(`-${SESSION_IDLE_LIFETIME}`))
+    .execute();
+  await fileStore.sweepTemporaryFiles();
+}

@@ -1,0 +1,87 @@
+import {addCalendarDays, groupBy, type RecordChange} from '@keelmark/core';
+import {sql} from 'kysely';
+
+import type {Reader} from '../access/access';
+import {isAnyOf} from '../database/expressions';
+import {ApiError} from '../http/apiError';
+import {findRecords} from '../records/recordQueries';
+import type {RecordWriter} from '../records/recordWriter';
+import type {StoredVisit} from '../visits/visitService';
+import {buildPreview} from './preview';
+import {findUnpublishBlocker} from './unpublishBlockers';
+
+/** Sets every changed record to its values `before` or `after` the visit. */
+async function applyChanges(
+  writer: RecordWriter,
+  changes: readonly RecordChange[],
+  side: 'before' | 'after',
+): Promise<void> {
+  for (const [entity, entityChanges] of groupBy(changes, change => change.entity)) {
+    const valuesById = new Map(entityChanges.map(change => [change.id, change[side]]));
+    const records = await findRecords(
+      writer.transaction,
+      entity,
+      isAnyOf('id', [...valuesById.keys()]),
+    );
+    await writer.updateRecords(
+      entity,
+      records.map(record => ({record, values: valuesById.get(record.id) ?? {}})),
+    );
+  }
+}
+
+/** Publishes `visit`. With a `fingerprint`, refuses unless the preview is still the same. */
+export async function publishVisit(
+  writer: RecordWriter,
+  staff: Reader,
+  visit: StoredVisit,
+  fingerprint: string | undefined,
+): Promise<StoredVisit> {
+  if (visit.published) {
+    return visit;
+  }
+  // Read from the database under the ship's lock, so that `publishedAt` orders a ship's visits.
+  const {today, now} = await writer.transaction
+    .selectNoFrom([sql<string>`current_date`.as('today'), sql<string>`clock_timestamp()`.as('now')])
+    .executeTakeFirstOrThrow();
+  // One day of tolerance covers ports that are ahead of UTC.
+  if (visit.date > addCalendarDays(today, 1)) {
+    throw new ApiError('conflict', 'A survey dated in the future cannot be published');
+  }
+
+  const preview = await buildPreview(writer.transaction, staff, visit);
+  if (fingerprint !== undefined && fingerprint !== preview.fingerprint) {
+    throw new ApiError(
+      'stale_version',
+      'The records changed after this preview. Check the new preview',
+    );
+  }
+  await applyChanges(writer, preview.changes, 'after');
+  return writer.updateRecord(
+    'visit',
+    visit,
+    {publishedAt: now, appliedChanges: preview.changes},
+    {action: 'publish'},
+  );
+}
+
+export async function unpublishVisit(
+  writer: RecordWriter,
+  visit: StoredVisit,
+  reason: string,
+): Promise<StoredVisit> {
+  if (!visit.published) {
+    return visit;
+  }
+  const blocker = await findUnpublishBlocker(writer.transaction, visit);
+  if (blocker) {
+    throw new ApiError('conflict', blocker);
+  }
+  await applyChanges(writer, visit.appliedChanges, 'before');
+  return writer.updateRecord(
+    'visit',
+    visit,
+    {publishedAt: null, appliedChanges: []},
+    {action: 'unpublish', reason},
+  );
+}

@@ -1,0 +1,62 @@
+import type {FastifyServerOptions} from 'fastify';
+
+import {openDatabase} from './database/connection';
+import {migrateDatabase} from './database/migrate';
+import {FileStore} from './files/fileStore';
+import {createApi} from './http/api';
+import {composeCodeMail} from './mail/codeMail';
+import {MailQueue} from './mail/mailQueue';
+import {createSmtpSender} from './mail/smtpSender';
+import {runMaintenance} from './maintenance';
+import {addRoutes} from './routes';
+import type {Services} from './services';
+import type {Settings} from './settings';
+
+const MAINTENANCE_INTERVAL_MS = 60 * 60_000;
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  /** Finishes the requests and the mail under way, then releases every resource. */
+  stop: () => Promise<void>;
+}
+
+/** Migrates the database, starts the mail worker and listens. */
+export async function startServer(
+  settings: Settings,
+  logger: FastifyServerOptions['logger'],
+): Promise<RunningServer> {
+  const api = await createApi({logger, trustProxy: settings.TRUST_PROXY});
+  const database = openDatabase(settings.DATABASE_URL);
+  const mailQueue = new MailQueue(settings.DATABASE_URL, api.log);
+  const services = {database, mailQueue, fileStore: new FileStore(settings.FILES_DIR)};
+  api.decorate('services', services);
+  addRoutes(api);
+
+  await migrateDatabase(database);
+  const sendMail = createSmtpSender(settings, api.log);
+  await mailQueue.start(database, async job => {
+    const message = await composeCodeMail(database, job.email, job.purpose);
+    if (message) {
+      await sendMail(message);
+    }
+  });
+
+  await runMaintenance(services);
+  const maintenanceTimer = setInterval(() => {
+    runMaintenance(services).catch((error: unknown) =>
+      api.log.error(`Maintenance failed: ${String(error)}`),
+    );
+  }, MAINTENANCE_INTERVAL_MS);
+
+  return {
+    url: await api.listen({host: settings.HOST, port: settings.PORT}),
+    services,
+    async stop() {
+      clearInterval(maintenanceTimer);
+      await api.close();
+      await mailQueue.stop();
+      await database.destroy();
+    },
+  };
+}

@@ -1,0 +1,10 @@
+import type {Database} from './database/connection';
+import type {FileStore} from './files/fileStore';
+import type {MailQueue} from './mail/mailQueue';
+
+/** The external resources that request handlers use. */
+export interface Services {
+  database: Database;
+  fileStore: FileStore;
+  mailQueue: MailQueue;
+}

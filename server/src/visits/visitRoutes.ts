@@ -1,0 +1,71 @@
+import {
+  createChecklistSchema,
+  createOperationSchema,
+  createPageSchema,
+  createVisitSchema,
+  draftVisitSchema,
+  pageQuerySchema,
+  updateChecklistSchema,
+  updateOperationSchema,
+  updateVisitSchema,
+} from '@keelmark/core';
+
+import {STAFF_ONLY, type Api} from '../http/routeTypes';
+import {
+  addCreateChildRoute,
+  addDeleteRoute,
+  addGetRoute,
+  addUpdateRoute,
+} from '../records/recordRoutes';
+import {createChecklist, updateChecklist} from './checklistService';
+import {assertDraft} from './draftRules';
+import {createOperation, updateOperation} from './operationService';
+import {deleteVisitContent, listDraftVisits, updateVisit} from './visitService';
+
+export function addVisitRoutes(api: Api): void {
+  api.get('/surveys/drafts', {
+    config: {access: STAFF_ONLY},
+    schema: {
+      summary: 'List unpublished visits, oldest first',
+      querystring: pageQuerySchema,
+      response: {200: createPageSchema(draftVisitSchema)},
+    },
+    handler: ({query}) => listDraftVisits(api.services.database, query),
+  });
+
+  const visitRoute = {entity: 'visit', access: STAFF_ONLY} as const;
+  addGetRoute(api, visitRoute);
+  addCreateChildRoute(api, {
+    entity: 'visit',
+    parent: 'ship',
+    path: '/surveys',
+    body: createVisitSchema,
+    create: (writer, ship, input) => writer.insertRecord('visit', {...input, shipId: ship.id}),
+  });
+  addUpdateRoute(api, {...visitRoute, body: updateVisitSchema, update: updateVisit});
+  addDeleteRoute(api, {...visitRoute, prepare: deleteVisitContent});
+
+  const operationRoute = {entity: 'operation', access: STAFF_ONLY} as const;
+  addGetRoute(api, operationRoute);
+  addCreateChildRoute(api, {
+    entity: 'operation',
+    parent: 'visit',
+    path: '/operations',
+    body: createOperationSchema,
+    create: createOperation,
+  });
+  addUpdateRoute(api, {...operationRoute, body: updateOperationSchema, update: updateOperation});
+  addDeleteRoute(api, {...operationRoute, prepare: (_, operation) => assertDraft(operation)});
+
+  const checklistRoute = {entity: 'checklist', access: STAFF_ONLY} as const;
+  addGetRoute(api, checklistRoute);
+  addCreateChildRoute(api, {
+    entity: 'checklist',
+    parent: 'visit',
+    path: '/checklists',
+    body: createChecklistSchema,
+    create: createChecklist,
+  });
+  addUpdateRoute(api, {...checklistRoute, body: updateChecklistSchema, update: updateChecklist});
+  addDeleteRoute(api, {...checklistRoute, prepare: (_, checklist) => assertDraft(checklist)});
+}
