@@ -39,6 +39,7 @@ const viewer = new PDFViewer({
   enableAutoLinking: false,
 });
 let zoom = 1;
+let reportedPageNumber = 0;
 
 function applyZoom() {
   if (viewer.pagesCount > 0) {
@@ -48,11 +49,10 @@ function applyZoom() {
 }
 
 function reportPosition() {
-  sendToHost({
-    type: 'pageChange',
-    pageNumber: viewer.currentPageNumber,
-    pageCount: viewer.pagesCount,
-  });
+  if (viewer.currentPageNumber !== reportedPageNumber) {
+    reportedPageNumber = viewer.currentPageNumber;
+    sendToHost({type: 'pageChange', pageNumber: reportedPageNumber, pageCount: viewer.pagesCount});
+  }
 }
 
 function reportRenderFailure() {
@@ -88,7 +88,8 @@ eventBus.on('pagesinit', () => {
   applyZoom();
   reportPosition();
 });
-eventBus.on('pagechanging', reportPosition);
+// Rescaling passes through intermediate page numbers within one frame.
+eventBus.on('pagechanging', () => requestAnimationFrame(reportPosition));
 eventBus.on('pagerendered', ({error}: {error: unknown}) => {
   if (error) {
     reportRenderFailure();

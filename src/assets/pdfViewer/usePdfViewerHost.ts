@@ -1,9 +1,12 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 
 import type {FileSystem} from '@infra/device/files';
 import type {PdfViewProps} from '@infra/device/views';
 
 import type {HostMessage, PageMessage} from './protocol';
+
+/** A web view that is too old to run pdf.js never sends `ready`. */
+const READY_TIMEOUT_MS = 20_000;
 
 interface RangeReader extends Pick<FileSystem, 'getFileSize'> {
   readBase64Range(path: string, begin: number, end: number): Promise<string>;
@@ -18,12 +21,24 @@ export function usePdfViewerHost(
   reader: RangeReader,
   sendMessage: (message: HostMessage) => void,
 ): (json: string) => void {
+  const [isPageReady, setIsPageReady] = useState(false);
+  const reportTimeout = useEffectEvent(() => onFailure('render_failed'));
+
   useEffect(() => {
-    sendMessage({type: 'configure', zoom, backgroundColor});
-  }, [sendMessage, zoom, backgroundColor]);
+    if (isPageReady) {
+      return;
+    }
+    const timerId = setTimeout(() => reportTimeout(), READY_TIMEOUT_MS);
+    return () => clearTimeout(timerId);
+  }, [isPageReady]);
+
+  useEffect(() => {
+    if (isPageReady) {
+      sendMessage({type: 'configure', zoom, backgroundColor});
+    }
+  }, [isPageReady, sendMessage, zoom, backgroundColor]);
 
   async function openDocument() {
-    sendMessage({type: 'configure', zoom, backgroundColor});
     const byteCount = await reader.getFileSize(path);
     if (!byteCount) {
       throw new Error(`File is missing or empty: path=${path}`);
@@ -35,6 +50,7 @@ export function usePdfViewerHost(
     const message = JSON.parse(json) as PageMessage;
     switch (message.type) {
       case 'ready':
+        setIsPageReady(true);
         await openDocument();
         break;
       case 'rangeRequest': {

@@ -1,0 +1,64 @@
+import BlobUtil, {type FetchBlobResponse, type StatefulPromise} from 'react-native-blob-util';
+
+import type {FileTransfers, UploadRequest} from '@infra/device/files';
+
+/** Disables Android's 60-second default. iOS keeps its 60-second idle timeout. */
+const NO_TIMEOUT = 0;
+
+/** `startTask` must return the original task, because promises derived from it lack `cancel`. */
+async function runTask(
+  signal: AbortSignal,
+  startTask: () => StatefulPromise<FetchBlobResponse>,
+): Promise<FetchBlobResponse> {
+  if (signal.aborted) {
+    throw new Error('Transfer was aborted before it started');
+  }
+  const task = startTask();
+  const cancelTask = () => void task.cancel();
+  signal.addEventListener('abort', cancelTask);
+  try {
+    return await task;
+  } finally {
+    signal.removeEventListener('abort', cancelTask);
+  }
+}
+
+async function buildParts({fields, file}: UploadRequest) {
+  const fieldParts = Object.entries(fields).map(([name, data]) => ({name, data}));
+  if (!file) {
+    return fieldParts;
+  }
+  // `stat` rejects for a missing file, which Android would upload as an empty part.
+  await BlobUtil.fs.stat(file.path);
+  // The library does not escape `filename`, so it is a constant.
+  const filePart = {
+    name: 'file',
+    filename: 'upload',
+    type: file.mime,
+    data: BlobUtil.wrap(file.path),
+  };
+  return [...fieldParts, filePart];
+}
+
+export const transfers: FileTransfers = {
+  async downloadFile({url, headers, signal, onProgress, targetPath}) {
+    const response = await runTask(signal, () =>
+      BlobUtil.config({path: targetPath, timeout: NO_TIMEOUT})
+        // Android reports 0 bytes of progress for a compressed body, whose length is unknown.
+        .fetch('GET', url, {...headers, 'Accept-Encoding': 'identity'})
+        .progress(receivedBytes => onProgress(receivedBytes)),
+    );
+    return {status: response.info().status};
+  },
+
+  async uploadFile(request) {
+    const {url, headers, signal, onProgress} = request;
+    const parts = await buildParts(request);
+    const response = await runTask(signal, () =>
+      BlobUtil.config({timeout: NO_TIMEOUT})
+        .fetch('POST', url, {...headers, 'Content-Type': 'multipart/form-data'}, parts)
+        .uploadProgress(sentBytes => onProgress(sentBytes)),
+    );
+    return {status: response.info().status, body: (await response.text()) as string};
+  },
+};
