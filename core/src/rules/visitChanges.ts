@@ -79,13 +79,19 @@ export function planVisitChanges(
   lastVisitDate: CalendarDate | null,
 ): VisitChanges {
   const operations = listEffectiveOperations(visit, lastVisitDate);
+  // Endorsements without a window come last, so they raise no warning when another one has it.
+  const endorsements = [
+    ...operations.filter(({nextWindowEnd}) => nextWindowEnd !== null),
+    ...operations.filter(({nextWindowEnd}) => nextWindowEnd === null),
+  ];
 
   function listEffects<Target>(
     targetField: 'surveyId' | 'continuousItemId' | 'certificateId' | 'recommendationId',
     targetId: string,
     getEffect: (target: Target, operation: EffectiveOperation) => Effect<Target>,
+    orderedOperations = operations,
   ): EffectFunction<Target>[] {
-    return operations
+    return orderedOperations
       .filter(operation => operation[targetField] === targetId)
       .map(operation => target => getEffect(target, operation));
   }
@@ -120,7 +126,7 @@ export function planVisitChanges(
         'certificate',
         certificate.title,
         certificate,
-        listEffects('certificateId', certificate.id, getCertificateEffect),
+        listEffects('certificateId', certificate.id, getCertificateEffect, endorsements),
       ),
     ),
     ...records.recommendations.map(recommendation =>
