@@ -79,6 +79,10 @@ export async function updateCertificate(
   await assertNoReplacementCycle(writer, certificate.id, input.replacesId);
   const updated = await writer.updateRecord('certificate', certificate, input);
   if (updated.replacesId !== certificate.replacesId) {
+    if (certificate.replacesId !== null) {
+      // Unpublishing moves surveys back to the replaced certificate, so it must stay referenced.
+      assertNotInPublishedVisit(certificate);
+    }
     await applyReplacement(writer, updated);
   }
   return updated;

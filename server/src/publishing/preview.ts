@@ -5,10 +5,13 @@ import {
   visitSchema,
   type PublishPreview,
   type ReleasedDraft,
+  type ShipStatus,
 } from '@keelmark/core';
 
 import type {Reader} from '../access/access';
 import type {Database} from '../database/connection';
+import {matchesFilters} from '../database/expressions';
+import {findRecords} from '../records/recordQueries';
 import {fetchShipStatusJson} from '../ships/shipQueries';
 import {assertVisibleTarget} from '../visits/draftRules';
 import {assertVisibleOperationTargets} from '../visits/operationService';
@@ -31,21 +34,41 @@ async function assertVisibleTargets(database: Database, content: VisitContent): 
   }
 }
 
+/** Maps the id of each certificate or copy in `content` to the title of the one that it replaces. */
+async function loadReplacedTitles(
+  database: Database,
+  content: VisitContent,
+  {ship, certificates}: ShipStatus,
+): Promise<Map<string, string | undefined>> {
+  const documents = await findRecords(database, 'document', matchesFilters({shipId: ship.id}));
+  const currentCopies = documents.filter(
+    ({certificateId, draft, superseded}) => certificateId !== null && !draft && !superseded,
+  );
+  const titles = new Map<string, string | undefined>();
+  for (const {id, replacesId} of content.certificates) {
+    titles.set(id, certificates.find(certificate => certificate.id === replacesId)?.title);
+  }
+  for (const {id, certificateId} of content.documents.filter(({draft}) => draft)) {
+    titles.set(id, currentCopies.find(copy => copy.certificateId === certificateId)?.title);
+  }
+  return titles;
+}
+
 function listReleasedDrafts(
   content: VisitContent,
-  certificateTitles: Map<string | null, string>,
+  replacedTitles: Map<string, string | undefined>,
 ): ReleasedDraft[] {
   const describeDrafts = (
     entity: ReleasedDraft['entity'],
-    records: readonly {id: string; version: number; label: string; replacesId?: string | null}[],
+    records: readonly {id: string; version: number; label: string}[],
   ) =>
     records
-      .map(({id, version, label, replacesId = null}) => ({
+      .map(({id, version, label}) => ({
         entity,
         id,
         version,
         label,
-        replacedLabel: certificateTitles.get(replacesId) ?? null,
+        replacedLabel: replacedTitles.get(id) ?? null,
       }))
       .sort(
         (left, right) => left.label.localeCompare(right.label) || left.id.localeCompare(right.id),
@@ -70,16 +93,16 @@ export async function buildPreview(
   const content = await loadVisitContent(database, visit);
   await assertVisibleTargets(database, content);
 
-  const certificateTitles = new Map<string | null, string>(
-    status.certificates.map(({id, title}) => [id, title]),
-  );
   const plan = visit.published
     ? {changes: visit.appliedChanges, warnings: []}
     : planVisitChanges(visit, status, status.lastVisit?.date ?? null);
   const preview = {
     visit: visitSchema.parse(visit),
     ...plan,
-    releasedDrafts: listReleasedDrafts(content, certificateTitles),
+    releasedDrafts: listReleasedDrafts(
+      content,
+      await loadReplacedTitles(database, content, status),
+    ),
   };
   return {...preview, fingerprint: hash('sha256', JSON.stringify(preview))};
 }

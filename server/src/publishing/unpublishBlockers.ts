@@ -1,4 +1,11 @@
-import type {Operation, RecordChange} from '@keelmark/core';
+import {
+  validateCertificateDates,
+  validateRecommendationDates,
+  validateSurveyDates,
+  type FieldErrors,
+  type Operation,
+  type RecordChange,
+} from '@keelmark/core';
 import {sql, type SqlBool} from 'kysely';
 
 import {listChangedFields} from '../audit/auditEntries';
@@ -7,7 +14,20 @@ import {isAnyOf, matchesFilters} from '../database/expressions';
 import {findRecords} from '../records/recordQueries';
 import {loadVisitContent, type StoredVisit} from '../visits/visitService';
 
-// Each function describes a later change that unpublishing would undo or leave dangling.
+// Each `find` function describes a later change that unpublishing would undo or leave dangling.
+
+const DATE_VALIDATORS: Partial<Record<RecordChange['entity'], (record: object) => FieldErrors>> = {
+  periodical_survey: validateSurveyDates,
+  certificate: validateCertificateDates,
+  recommendation: validateRecommendationDates,
+};
+const INTERDEPENDENT_DATE_FIELDS = [
+  'windowStart',
+  'windowEnd',
+  'dueDate',
+  'imposedDate',
+  'clearedDate',
+];
 
 function listTargetIds({
   surveyId,
@@ -40,12 +60,24 @@ async function findDependentVisit(
   );
 }
 
+/** Lists the fields of `record` whose later edit could conflict with reversing `change`. */
+function listConflictingFields(record: object, {entity, before, after}: RecordChange): string[] {
+  const overwrittenFields = listChangedFields(record, after);
+  if (overwrittenFields.length > 0) {
+    return overwrittenFields;
+  }
+  // The restored dates can also contradict an edit of a date that the visit did not set.
+  const errors = DATE_VALIDATORS[entity]?.({...record, ...before}) ?? {};
+  return Object.keys(errors).length > 0 ? INTERDEPENDENT_DATE_FIELDS : [];
+}
+
 async function findLaterEdit(
   database: Database,
-  {entity, id, label, after}: RecordChange,
+  change: RecordChange,
 ): Promise<string | undefined> {
+  const {entity, id, label} = change;
   const [record] = await findRecords(database, entity, matchesFilters({id}));
-  const editedFields = record ? listChangedFields(record, after) : [];
+  const editedFields = record ? listConflictingFields(record, change) : [];
   if (editedFields.length === 0) {
     return undefined;
   }

@@ -37,12 +37,13 @@ export async function loadVisitContent(database: Database, {id: visitId, shipId}
     'certificateId',
     certificates.map(({id}) => id),
   );
+  const isInDraftVisit = sql`exists (select from draft_visits v where v.id = record."visitId")`;
   return {
     certificates,
     documents: await findRecords(
       database,
       'document',
-      sql`${isInVisit} or ("visitId" is null and ${isCopy})`,
+      sql`${isInVisit} or (${isCopy} and not ${isInDraftVisit})`,
     ),
     recommendations: await findRecords(database, 'recommendation', isInVisit),
     checklists: await findRecords(database, 'checklist', isInVisit),

@@ -43,12 +43,14 @@ select c.*, c.title as label,
     select r.id from certificates r
     where r."replacesId" = c.id and not exists (select from draft_visits v where v.id = r."visitId")
   ) as "replacedById",
-  -- The copy that went live last. A copy in the certificate's own visit goes live with it.
+  -- The copy that went live last. No copy goes live before its certificate does.
   (
-    select d.id from documents d left join visits v on v.id = d."visitId"
+    select d.id from documents d
+      left join visits v on v.id = d."visitId"
+      left join visits issuing on issuing.id = c."visitId"
     where d."certificateId" = c.id
       and (d."visitId" is null or v."publishedAt" is not null or d."visitId" = c."visitId")
-    order by greatest(d."createdAt", v."publishedAt") desc, d."createdAt" desc
+    order by greatest(d."createdAt", v."publishedAt", issuing."publishedAt") desc, d."createdAt" desc
     limit 1
   ) as "documentId"
 from certificates c;
