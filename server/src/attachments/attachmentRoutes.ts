@@ -6,6 +6,7 @@ import {
   updateAttachmentSchema,
 } from '@keelmark/core';
 
+import {describeFileResponse} from '../files/downloads';
 import {addDownloadRoute, addUploadRoute} from '../files/fileRoutes';
 import {idParamsSchema, type Api} from '../http/routeTypes';
 import {getReadableRecord} from '../records/recordQueries';
@@ -39,7 +40,11 @@ export function addAttachmentRoutes(api: Api): void {
 
   api.get('/attachments/:id/thumbnail', {
     config: {access: ATTACHMENT_ROLES},
-    schema: {summary: 'Get the JPEG thumbnail of an image attachment', params: idParamsSchema},
+    schema: {
+      summary: 'Get the JPEG thumbnail of an image attachment',
+      params: idParamsSchema,
+      response: describeFileResponse(['image/jpeg']),
+    },
     async handler({caller, params}, reply) {
       const attachment = await getReadableRecord(database, caller, 'attachment', params.id);
       const thumbnail = await renderThumbnail(fileStore, attachment);

@@ -1,3 +1,4 @@
+import {access} from 'node:fs/promises';
 import {MAX_ATTACHMENT_COUNT, type CreateAttachmentInput} from '@keelmark/core';
 import {sql} from 'kysely';
 import sharp from 'sharp';
@@ -55,18 +56,26 @@ export async function createAttachment(
 /** Renders an upright, square JPEG of an image attachment. */
 export async function renderThumbnail(
   fileStore: FileStore,
-  {fileKey}: StoredRecord<'attachment'>,
+  {fileKey, mime}: StoredRecord<'attachment'>,
 ): Promise<Buffer> {
+  const unreadableError = new ApiError(
+    'unsupported_type',
+    'This attachment is not a readable image',
+  );
+  // A PDF may start with any bytes, from which sharp would choose a decoder such as SVG.
+  if (mime === 'application/pdf') {
+    throw unreadableError;
+  }
+  const filePath = fileStore.getPath(fileKey);
+  // The errors of sharp do not distinguish a storage failure from a damaged image.
+  await access(filePath);
   try {
-    return await sharp(fileStore.getPath(fileKey), {
-      autoOrient: true,
-      limitInputPixels: MAX_DECODED_PIXELS,
-    })
+    return await sharp(filePath, {autoOrient: true, limitInputPixels: MAX_DECODED_PIXELS})
       .resize(THUMBNAIL_SIDE_PIXELS, THUMBNAIL_SIDE_PIXELS)
       .flatten({background: 'white'})
       .jpeg({quality: 70})
       .toBuffer();
   } catch {
-    throw new ApiError('unsupported_type', 'This attachment is not a readable image');
+    throw unreadableError;
   }
 }

@@ -3,6 +3,7 @@ import {createFileName, type FileMime} from '@keelmark/core';
 import contentDisposition from 'content-disposition';
 import type {FastifyReply} from 'fastify';
 import parseRange from 'range-parser';
+import {z} from 'zod';
 
 import {ApiError} from '../http/apiError';
 
@@ -16,11 +17,12 @@ interface StoredContent {
   text?: string | null;
 }
 
-export function setDownloadHeaders(
-  reply: FastifyReply,
-  title: string,
-  mime: FileMime,
-): FastifyReply {
+/** The `schema.response` of a route that sends a file of one of `mimes`. */
+export function describeFileResponse(mimes: readonly FileMime[]): unknown {
+  return {200: {content: Object.fromEntries(mimes.map(mime => [mime, {schema: z.file()}]))}};
+}
+
+function setDownloadHeaders(reply: FastifyReply, title: string, mime: FileMime): FastifyReply {
   return reply
     .type(mime.startsWith('text/') ? `${mime}; charset=utf-8` : mime)
     .header('content-disposition', contentDisposition(createFileName(title, mime)));

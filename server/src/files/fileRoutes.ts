@@ -9,7 +9,7 @@ import {createOnce} from '../records/idempotentCreate';
 import {getReadableRecord} from '../records/recordQueries';
 import {changeRecord} from '../records/recordRoutes';
 import type {RecordWriter} from '../records/recordWriter';
-import {sendStoredContent} from './downloads';
+import {describeFileResponse, sendStoredContent} from './downloads';
 import type {TemporaryFile} from './fileStore';
 import {processUpload} from './uploads';
 
@@ -26,7 +26,11 @@ export function addDownloadRoute(api: Api, {entity, access}: FileRouteOptions<Fi
   api.get(`${COLLECTION_PATHS[entity]}/:id/file`, {
     config: {access},
     compress: false,
-    schema: {summary: `Download one ${entity}`, params: idParamsSchema},
+    schema: {
+      summary: `Download one ${entity}`,
+      params: idParamsSchema,
+      response: describeFileResponse(ENTITIES[entity].schema.shape.mime.options),
+    },
     handler: async ({caller, params}, reply) =>
       sendStoredContent(
         reply,
@@ -77,7 +81,10 @@ export function addUploadRoute<
           ),
         );
       });
-      return reply.status(status).send(record);
+      // A repeated id can name an attachment of a company that the caller has since left.
+      return reply
+        .status(status)
+        .send(await getReadableRecord(api.services.database, caller, entity, record.id));
     },
   });
 }

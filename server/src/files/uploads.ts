@@ -28,7 +28,6 @@ async function receiveParts(
 
   const limits = {
     fileSize: maxFileBytes,
-    files: 1,
     fields: MAX_FIELD_COUNT,
     fieldSize: MAX_FIELD_BYTES,
   };
@@ -40,6 +39,8 @@ async function receiveParts(
       upload.fields[part.fieldname] = part.value;
     } else if (part.fieldname !== 'file') {
       throw createFieldError({[part.fieldname]: 'Send the file in the part named "file"'});
+    } else if (upload.file) {
+      throw createFieldError({file: 'Send one file at a time'});
     } else {
       part.file.once('limit', () => part.file.destroy(tooLargeError));
       upload.file = await request.server.services.fileStore.writeTemporaryFile(part.file);

@@ -22,7 +22,7 @@ export const openApiOptions: SwaggerOptions = {
       ...multipartBody,
       description: `Access: ${[access].flat().join(', ')}.`,
       security: access === 'public' ? [] : [{bearer: []}],
-      response: {...(input.schema.response ?? {200: z.file()}), default: errorBodySchema},
+      response: {...(input.schema.response as object), default: errorBodySchema},
     };
     return jsonSchemaTransform({...input, schema});
   },
