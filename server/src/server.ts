@@ -21,7 +21,13 @@ export interface RunningServer {
   stop: () => Promise<void>;
 }
 
-/** Migrates the database, starts the mail worker and listens. */
+function createRethrower(message: string) {
+  return (cause: unknown): never => {
+    throw new Error(message, {cause});
+  };
+}
+
+/** Migrates the database, starts the mail worker and listens. A failure releases every resource. */
 export async function startServer(
   settings: Settings,
   logger: FastifyServerOptions['logger'],
@@ -33,30 +39,38 @@ export async function startServer(
   api.decorate('services', services);
   addRoutes(api);
 
-  await migrateDatabase(database);
-  const sendMail = createSmtpSender(settings, api.log);
-  await mailQueue.start(database, async job => {
-    const message = await composeCodeMail(database, job.email, job.purpose);
-    if (message) {
-      await sendMail(message);
-    }
-  });
-
-  await runMaintenance(services);
   const maintenanceTimer = setInterval(() => {
     runMaintenance(services).catch((error: unknown) =>
       api.log.error(`Maintenance failed: ${String(error)}`),
     );
   }, MAINTENANCE_INTERVAL_MS);
 
-  return {
-    url: await api.listen({host: settings.HOST, port: settings.PORT}),
-    services,
-    async stop() {
-      clearInterval(maintenanceTimer);
-      await api.close();
-      await mailQueue.stop();
-      await database.destroy();
-    },
-  };
+  async function stop(): Promise<void> {
+    clearInterval(maintenanceTimer);
+    await api.close();
+    await mailQueue.stop();
+    await database.destroy();
+  }
+
+  try {
+    await services.fileStore
+      .prepareTemporaryDirectory()
+      .catch(createRethrower('Cannot use the directory named by FILES_DIR'));
+    await migrateDatabase(database);
+    const sendMail = createSmtpSender(settings, api.log);
+    await mailQueue.start(database, async job => {
+      const message = await composeCodeMail(database, job.email, job.purpose);
+      if (message) {
+        await sendMail(message);
+      }
+    });
+    await runMaintenance(services);
+    const url = await api
+      .listen({host: settings.HOST, port: settings.PORT})
+      .catch(createRethrower('Cannot listen on the address named by HOST and PORT'));
+    return {url, services, stop};
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }
