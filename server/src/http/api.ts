@@ -45,6 +45,14 @@ export async function createApi(
   await api.register(etag, {weak: true});
   await api.register(compress, {encodings: ['gzip'], globalDecompression: false});
 
+  // Many clients set Content-Type on an empty body, which Fastify would then fail to parse.
+  api.addHook('onRequest', ({raw: {headers}}, _, done) => {
+    if ((headers['content-length'] ?? '0') === '0' && !headers['transfer-encoding']) {
+      delete headers['content-type'];
+    }
+    done();
+  });
+
   api.decorateRequest('caller');
   api.addHook('onRequest', async (request, reply) => {
     void reply.headers({'cache-control': 'private, no-store', 'x-request-id': request.id});

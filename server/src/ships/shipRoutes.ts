@@ -4,11 +4,13 @@ import {
   createPageSchema,
   createShipSchema,
   ROLES,
+  shipReaderSchema,
   shipStatusSchema,
   updateClassRecordSchema,
   updateShipSchema,
 } from '@keelmark/core';
 
+import {listShipReaders} from '../access/access';
 import {sendJsonText} from '../http/jsonText';
 import {idParamsSchema, STAFF_ONLY, type Api} from '../http/routeTypes';
 import {getReadableRecord, getRecord} from '../records/recordQueries';
@@ -63,6 +65,19 @@ export function addShipRoutes(api: Api): void {
         sendJsonText(reply, await fetchShipListJson(database, caller, params.id, list)),
     });
   }
+
+  api.get('/ships/:id/readers', {
+    config: {access: STAFF_ONLY},
+    schema: {
+      summary: 'List the non-staff users who can read a ship, and why',
+      params: idParamsSchema,
+      response: {200: createPageSchema(shipReaderSchema)},
+    },
+    async handler({caller, params}) {
+      const ship = await getReadableRecord(database, caller, 'ship', params.id);
+      return {items: await listShipReaders(database, ship.id), nextCursor: null};
+    },
+  });
 
   api.get('/ships/:id/class', {
     config: {access: ROLES},

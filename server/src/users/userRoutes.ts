@@ -15,7 +15,7 @@ import {
   changeRecord,
 } from '../records/recordRoutes';
 import {
-  assertNotLastStaff,
+  assertUserDeletable,
   createUser,
   listUsers,
   resendInvitation,
@@ -46,7 +46,7 @@ export function addUserRoutes(api: Api): void {
     body: updateUserSchema,
     update: (writer, user, input) => updateUser(writer, mailQueue, user, input),
   });
-  addDeleteRoute(api, {...route, prepare: assertNotLastStaff});
+  addDeleteRoute(api, {...route, prepare: assertUserDeletable});
 
   api.post('/users/:id/invitation', {
     config: {access: STAFF_ONLY},

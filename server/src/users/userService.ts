@@ -72,10 +72,7 @@ function isActiveStaff({role, active}: StoredUser): boolean {
   return role === 'staff' && active;
 }
 
-export async function assertNotLastStaff(
-  {transaction}: RecordWriter,
-  user: StoredUser,
-): Promise<void> {
+async function assertNotLastStaff({transaction}: RecordWriter, user: StoredUser): Promise<void> {
   if (!isActiveStaff(user)) {
     return;
   }
@@ -90,6 +87,14 @@ export async function assertNotLastStaff(
   if (!otherStaff) {
     throw new ApiError('conflict', 'This is the last active staff user. Add another one first');
   }
+}
+
+export async function assertUserDeletable(writer: RecordWriter, user: StoredUser): Promise<void> {
+  // The audit entry of the deletion refers to its actor.
+  if (user.id === writer.actorId) {
+    throw new ApiError('conflict', 'You cannot delete your own account');
+  }
+  await assertNotLastStaff(writer, user);
 }
 
 export async function updateUser(
