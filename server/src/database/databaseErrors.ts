@@ -9,7 +9,7 @@ const TRANSIENT_STATE = /^(08|40|53|55|57)/;
 /** The driver reports a lost or unobtainable connection only through these messages. */
 const CONNECTION_MESSAGE = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
 
-const CONFLICTS: Record<string, [field: string, message: string]> = {
+export const CONSTRAINT_CONFLICTS: Record<string, [field: string, message: string]> = {
   companies_name_key: ['name', 'A company with this name already exists'],
   users_email_key: ['email', 'A user with this e-mail address already exists'],
   ships_imoNumber_key: ['imoNumber', 'A ship with this ID number already exists'],
@@ -40,7 +40,7 @@ export function translateConstraintViolation(error: unknown): ApiError | null {
     return null;
   }
   const {code, constraint = '', table = ''} = error;
-  const conflict = CONFLICTS[constraint];
+  const conflict = CONSTRAINT_CONFLICTS[constraint];
   if (conflict) {
     const [field, message] = conflict;
     return new ApiError('conflict', message, {[field]: message});
