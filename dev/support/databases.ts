@@ -19,16 +19,21 @@ export function getDatabaseUrl(name: string): string {
   return url.href;
 }
 
-async function runOnServer<Result>(task: (client: pg.Client) => Promise<Result>): Promise<Result> {
+function throwWithConnectionHelp(error: unknown): never {
+  throw new Error(`${CONNECTION_HELP}\nThe attempt failed with`, {cause: error});
+}
+
+/** Runs `task` on a connection to the server's maintenance database. */
+export async function runOnServer<Result>(
+  task: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
   const client = new pg.Client({
     connectionString: getDatabaseUrl('postgres'),
     connectionTimeoutMillis: 10_000,
   });
   try {
-    await client.connect();
+    await client.connect().catch(throwWithConnectionHelp);
     return await task(client);
-  } catch (error) {
-    throw new Error(`${CONNECTION_HELP}\nThe attempt failed with`, {cause: error});
   } finally {
     await client.end();
   }
@@ -39,9 +44,9 @@ export async function ensureDatabase(name: string): Promise<string> {
   await runOnServer(async client => {
     const {rowCount} = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount === 0) {
-      await client.query(
-        `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
-      );
+      await client
+        .query(`create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`)
+        .catch(throwWithConnectionHelp);
     }
   });
   return getDatabaseUrl(name);
