@@ -7,9 +7,9 @@ import {createStaffAccount, startServer, type RunningServer, type Settings} from
 import {createTestDatabase} from './databases';
 import {HttpClient} from './httpClient';
 import {extractCode, startMailCatcher, type CaughtMail, type MailCatcher} from './mailCatcher';
+import {STAFF_EMAIL, TEST_PASSWORD} from './testLogins';
 
-export const TEST_PASSWORD = 'keelmark-demo';
-export const STAFF_EMAIL = 'staff@keelmark.test';
+export {STAFF_EMAIL, TEST_PASSWORD};
 
 /** The real server with a mail catcher as its SMTP server. */
 export interface Backend {

@@ -13,8 +13,9 @@ or create a role for your user. On Debian: sudo -u postgres createuser --created
 /** The URL of the database `name` on the server of `DATABASE_URL`, or on the local socket. */
 export function getDatabaseUrl(name: string): string {
   loadEnvFile();
-  const host = process.env.PGHOST ?? SOCKET_DIRECTORIES.find(existsSync) ?? 'localhost';
-  const url = new URL(process.env.DATABASE_URL ?? `postgres:///?host=${host}`);
+  const environment: NodeJS.Dict<string> = process.env;
+  const host = environment.PGHOST ?? SOCKET_DIRECTORIES.find(existsSync) ?? 'localhost';
+  const url = new URL(environment.DATABASE_URL ?? `postgres:///?host=${host}`);
   url.pathname = `/${name}`;
   return url.href;
 }
