@@ -1,5 +1,6 @@
 import type {Certificate} from '../schemas/certificate';
 import {DUE_STATES, type CertificateStatus, type DueState} from '../schemas/enums';
+import type {Deadline} from '../schemas/fleet';
 import {countDaysBetween, type CalendarDate} from './calendarDate';
 
 /** Fixed threshold of `due_soon`; independent of the user's `reminderDays`. */
@@ -52,4 +53,10 @@ export function getCertificateState(
     {dueDate: expiryDate, windowStart, windowEnd, certificateStatus: status},
     today,
   );
+}
+
+/** The due table's filter. It goes by dates, but a certificate that is not valid is never `ok`. */
+export function matchesDueState(deadline: Deadline, state: DueState, today: CalendarDate): boolean {
+  const getState = state === 'ok' ? getDisplayState : getDueState;
+  return getState(deadline, today) === state;
 }

@@ -99,18 +99,19 @@ export function listFleet(
   return fetchPage(ships, BY_NAME, query);
 }
 
-/** The SQL form of `getDueState`, for filtering before pagination. A test holds the two equal. */
+/** The SQL form of `matchesDueState`, for filtering before pagination. A test holds the two equal. */
 function hasDueState(state: DueState | undefined, today: string | undefined) {
   if (state === undefined || today === undefined) {
     return sql<SqlBool>`true`;
   }
   const isInWindow = sql`coalesce(${today} between "windowStart" and "windowEnd", false)`;
+  const isValid = sql`coalesce("certificateStatus", 'valid') = 'valid'`;
   const dueSoonEnd = addCalendarDays(today, DUE_SOON_DAYS);
   return {
     overdue: sql<SqlBool>`"dueDate" < ${today}`,
     in_window: sql<SqlBool>`"dueDate" >= ${today} and ${isInWindow}`,
     due_soon: sql<SqlBool>`"dueDate" between ${today} and ${dueSoonEnd} and not ${isInWindow}`,
-    ok: sql<SqlBool>`"dueDate" > ${dueSoonEnd} and not ${isInWindow}`,
+    ok: sql<SqlBool>`"dueDate" > ${dueSoonEnd} and not ${isInWindow} and ${isValid}`,
   }[state];
 }
 

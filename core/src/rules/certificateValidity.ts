@@ -1,0 +1,25 @@
+import type {Certificate} from '../schemas/certificate';
+import type {CalendarDate} from './calendarDate';
+import {getCertificateState} from './dueState';
+import {isEndorsementMissed} from './shipSummary';
+
+export type CertificateValidity =
+  'valid' | 'replaced' | 'suspended' | 'withdrawn' | 'out_of_date' | 'unendorsed';
+
+/** Whether a copy of `certificate` can be relied on at `today` and, if not, the main reason. */
+export function getCertificateValidity(
+  certificate: Certificate,
+  today: CalendarDate,
+): CertificateValidity {
+  const state = getCertificateState(certificate, today);
+  if (certificate.replacedById) {
+    return 'replaced';
+  }
+  if (state === 'suspended' || state === 'withdrawn') {
+    return state;
+  }
+  if (state === 'expired' || state === 'overdue') {
+    return 'out_of_date';
+  }
+  return isEndorsementMissed(certificate, today) ? 'unendorsed' : 'valid';
+}

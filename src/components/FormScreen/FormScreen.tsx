@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+
+import {useIsOffline} from '@store/connectivityStore';
+import {LAYOUT} from '@theme/theme';
+
+import {Button} from '../Button/Button';
+import {Notice} from '../Notice/Notice';
+import {Screen, type ScreenProps} from '../Screen/Screen';
+import {ScrollContent} from '../ScrollContent/ScrollContent';
+
+export interface Submission {
+  submit: () => void;
+  isSubmitting: boolean;
+  formError: string | undefined;
+}
+
+interface FormScreenProps extends ScreenProps {
+  submitLabel: string;
+  submission: Submission;
+}
+
+/** Scrolling fields above a pinned submit button, which is disabled while offline. */
+export function FormScreen({
+  submitLabel,
+  submission,
+  footer,
+  children,
+  ...screenProps
+}: FormScreenProps) {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const {submit, isSubmitting, formError} = submission;
+  return (
+    <Screen
+      maxWidth={LAYOUT.formWidth}
+      {...screenProps}
+      footer={
+        <>
+          {isOffline && (
+            <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />
+          )}
+          {!isOffline && formError !== undefined && <Notice tone="red" message={formError} />}
+          {footer}
+          <Button
+            label={submitLabel}
+            isBusy={isSubmitting}
+            isDisabled={isOffline}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <ScrollContent>{children}</ScrollContent>
+    </Screen>
+  );
+}

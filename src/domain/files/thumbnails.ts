@@ -1,0 +1,43 @@
+import type {Attachment} from '@keelmark/core';
+
+import type {Account} from '@infra/account';
+import {downloadFile} from '@infra/transfers';
+
+import {readFileType} from './fileTypes';
+
+function getThumbnailDirectory({filesDirectory}: Account, shipId: string): string {
+  return `${filesDirectory}/${shipId}/thumbnails`;
+}
+
+function getThumbnailName(attachmentId: string): string {
+  return `${attachmentId}.jpg`;
+}
+
+/** Resolves to the URI of a local thumbnail, which is downloaded on first use. */
+export async function loadThumbnail(account: Account, {id, shipId}: Attachment): Promise<string> {
+  const {files} = account.device;
+  const targetPath = `${getThumbnailDirectory(account, shipId)}/${getThumbnailName(id)}`;
+  if ((await files.getFileSize(targetPath)) === null) {
+    await downloadFile(account, {
+      apiPath: `/attachments/${id}/thumbnail`,
+      targetPath,
+      isIntact: async path => (await readFileType(files, path)) === 'image/jpeg',
+    });
+  }
+  return files.getFileUri(targetPath);
+}
+
+export async function removeUnlistedThumbnails(
+  account: Account,
+  shipId: string,
+  listedIds: readonly string[],
+): Promise<void> {
+  const {files} = account.device;
+  const directory = getThumbnailDirectory(account, shipId);
+  const listedNames = listedIds.map(getThumbnailName);
+  for (const name of await files.listDirectory(directory)) {
+    if (!listedNames.includes(name)) {
+      await files.removePath(`${directory}/${name}`);
+    }
+  }
+}

@@ -1,0 +1,13 @@
+import {useEffect, useState} from 'react';
+
+const DEBOUNCE_MS = 250;
+
+/** Returns `value` once it has stopped changing. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debounced, setDebounced] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebounced(value), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debounced;
+}

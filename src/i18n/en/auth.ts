@@ -1,0 +1,26 @@
+export const auth = {
+  tagline: 'Class, certificates and surveys, wherever your ships are',
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  newPasswordHint: 'At least 10 characters.',
+  optionalPasswordHint: 'At least 10 characters. Leave it empty to sign in with the code alone.',
+  signIn: 'Sign in',
+  sessionExpired: 'Your session has ended. Sign in to carry on where you were.',
+  forgotPassword: 'Forgot password?',
+  useCode: 'Use a one-time code',
+  code: 'One-time code',
+  codeTitle: 'Enter your code',
+  codeIntro:
+    'Enter the code from your e-mail, and choose the password that you will use from now on.',
+  codeSent: 'If {{email}} has an account, a code is on its way. It lasts 30 minutes.',
+  requestCodeTitle: 'Forgot password',
+  requestCodeIntro: 'We will e-mail you a one-time code, with which you choose a new password.',
+  sendCode: 'Send code',
+  sendNewCode: 'Send me a new code',
+  notAuthorised: 'Account not authorised',
+  notAuthorisedMessage:
+    '{{email}} has no role yet. Ask the classification society to give it access.',
+  checkAgain: 'Check again',
+  signOut: 'Sign out',
+} as const;

@@ -1,0 +1,21 @@
+export const settings = {
+  title: 'Settings',
+  account: 'Account',
+  changePassword: 'Change password',
+  changePasswordHint: 'A new password signs you out on your other devices.',
+  currentPassword: 'Current password',
+  passwordChanged: 'Password changed',
+  device: 'This device',
+  dateFormat: 'Date format',
+  dateFormatValue: '{{today, day}} · from your device ({{locale}})',
+  clearOffline: 'Clear offline documents',
+  noOfflineDocuments: 'No documents on this device',
+  clearOfflineTitle: 'Clear offline documents?',
+  clearOfflineMessage:
+    'You will need a connection to open them again. Ship records stay readable offline.',
+  offlineCleared: 'Offline documents cleared',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'This removes your ship records, saved documents and reminders from this device.',
+  signOutOffline: 'You are offline, and cannot sign in again until you have a connection.',
+  version: 'Keelmark {{version}} ({{buildNumber}})',
+} as const;

@@ -1,0 +1,31 @@
+import type {QueryClient} from '@tanstack/react-query';
+import type {StoreApi} from 'zustand';
+
+import type {ApiClient} from '@api/apiClient';
+import {createRequiredContext} from '@utils/createRequiredContext';
+import type {TaskQueue} from '@utils/taskQueue';
+
+import type {AccountStorage} from './accountStorage';
+import type {Device} from './device/device';
+import type {OfflineIndex} from './offlineIndex';
+
+/** Everything on this device that belongs to one signed-in user with one role, company and flag. */
+export interface Account {
+  /** Names the account's storage keys and directories. */
+  storageId: string;
+  /** Aborted when the session ends. */
+  signal: AbortSignal;
+  device: Device;
+  api: ApiClient;
+  queryClient: QueryClient;
+  storage: AccountStorage;
+  offlineIndex: StoreApi<OfflineIndex>;
+  /** Holds offline copies and thumbnails, in one subdirectory per ship. */
+  filesDirectory: string;
+  /** Holds partial downloads and copies for sharing. Removed at the next launch. */
+  temporaryDirectory: string;
+  /** Serializes changes to notifications, across accounts too. */
+  notificationQueue: TaskQueue;
+}
+
+export const [AccountContext, useAccount] = createRequiredContext<Account>('AccountContext');

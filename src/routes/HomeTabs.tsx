@@ -1,0 +1,52 @@
+import {COMPANY_ROLES, getDueState} from '@keelmark/core';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+
+import type {IconName} from '@components/Icon/Icon';
+import {TabBar} from '@components/TabBar/TabBar';
+import {useStoredFleetDeadlines} from '@domain/fleet/useCases/useFleetDeadlines';
+import {useHasRole} from '@domain/session/useCases/useProfile';
+import {DueDatesScreen} from '@screens/fleet/DueDatesScreen/DueDatesScreen';
+import {FleetScreen} from '@screens/fleet/FleetScreen/FleetScreen';
+import {SettingsScreen} from '@screens/settings/SettingsScreen/SettingsScreen';
+import {useToday} from '@store/clockStore';
+
+import type {HomeTabRoutes} from './routeTypes';
+
+const Tabs = createBottomTabNavigator<HomeTabRoutes>();
+
+const ICONS: Record<keyof HomeTabRoutes, IconName> = {
+  Fleet: 'ferry',
+  DueDates: 'calendar-clock',
+  Settings: 'cog',
+};
+
+export function HomeTabs() {
+  const {t} = useTranslation();
+  const today = useToday();
+  const hasDueTable = useHasRole(COMPANY_ROLES);
+  const overdueCount = useStoredFleetDeadlines()?.filter(
+    deadline => getDueState(deadline, today) === 'overdue',
+  ).length;
+
+  return (
+    <Tabs.Navigator
+      screenOptions={{headerShown: false}}
+      tabBar={props => <TabBar {...props} icons={ICONS} />}
+    >
+      <Tabs.Screen name="Fleet" component={FleetScreen} options={{title: t('fleet.title')}} />
+      {hasDueTable && (
+        <Tabs.Screen
+          name="DueDates"
+          component={DueDatesScreen}
+          options={{title: t('fleet.due.title'), tabBarBadge: overdueCount}}
+        />
+      )}
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={{title: t('settings.title')}}
+      />
+    </Tabs.Navigator>
+  );
+}

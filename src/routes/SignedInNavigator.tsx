@@ -1,0 +1,49 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import {useProfileSync} from '@domain/session/useCases/useProfileSync';
+import {useRefetchOnReconnect} from '@domain/session/useCases/useRefetchOnReconnect';
+import {useFleetSync} from '@domain/sync/useCases/useFleetSync';
+import {FleetRecommendationsScreen} from '@screens/fleet/FleetRecommendationsScreen/FleetRecommendationsScreen';
+import {ChangePasswordScreen} from '@screens/settings/ChangePasswordScreen/ChangePasswordScreen';
+import {CertificateScreen} from '@screens/ship/CertificateScreen/CertificateScreen';
+import {ChecklistScreen} from '@screens/ship/ChecklistScreen/ChecklistScreen';
+import {ContinuousItemsScreen} from '@screens/ship/ContinuousItemsScreen/ContinuousItemsScreen';
+import {DocumentScreen} from '@screens/ship/DocumentScreen/DocumentScreen';
+import {PeriodicalSurveyScreen} from '@screens/ship/PeriodicalSurveyScreen/PeriodicalSurveyScreen';
+import {RecommendationScreen} from '@screens/ship/RecommendationScreen/RecommendationScreen';
+import {VisitScreen} from '@screens/ship/VisitScreen/VisitScreen';
+
+import {HomeTabs} from './HomeTabs';
+import type {SignedInRoutes} from './routeTypes';
+import {ShipTabs} from './ShipTabs';
+
+const Stack = createNativeStackNavigator<SignedInRoutes>();
+
+/** A separate component, so that its subscriptions do not render the navigator again. */
+function BackgroundSync() {
+  useProfileSync();
+  useFleetSync();
+  useRefetchOnReconnect();
+  return null;
+}
+
+export function SignedInNavigator() {
+  return (
+    <>
+      <BackgroundSync />
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Ship" component={ShipTabs} getId={({params}) => params.shipId} />
+        <Stack.Screen name="FleetRecommendations" component={FleetRecommendationsScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Certificate" component={CertificateScreen} />
+        <Stack.Screen name="PeriodicalSurvey" component={PeriodicalSurveyScreen} />
+        <Stack.Screen name="ContinuousItems" component={ContinuousItemsScreen} />
+        <Stack.Screen name="Recommendation" component={RecommendationScreen} />
+        <Stack.Screen name="Visit" component={VisitScreen} />
+        <Stack.Screen name="Checklist" component={ChecklistScreen} />
+        <Stack.Screen name="Document" component={DocumentScreen} />
+      </Stack.Navigator>
+    </>
+  );
+}

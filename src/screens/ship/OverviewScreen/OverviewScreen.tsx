@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+
+import {ResourceView} from '@components/Resource/ResourceView';
+import {StateBadge} from '@components/StateBadge/StateBadge';
+import type {ShipTabProps} from '@routes/routeTypes';
+import {joinFacts} from '@utils/formatting';
+
+import {ClassCard} from '../shared/ClassCard';
+import {HeroCard} from '../shared/HeroCard';
+import {ShipScreen} from '../shared/ShipScreen';
+import {GeneralDataCard} from './GeneralDataCard';
+import {SaveShipCard} from './SaveShipCard';
+import {SectionTiles} from './SectionTiles';
+import {useOverviewScreen} from './useOverviewScreen';
+
+export function OverviewScreen({shipId}: ShipTabProps) {
+  const {t} = useTranslation();
+  const resource = useOverviewScreen(shipId);
+  return (
+    <ShipScreen shipId={shipId} title={t('ship.openOverview')} resource={resource}>
+      <ResourceView resource={resource}>
+        {({status, state, earliestDueDate}) => (
+          <>
+            <HeroCard
+              icon="ferry"
+              title={status.ship.name}
+              subtitle={joinFacts(
+                t('fleet.imoNumber', {imoNumber: status.ship.imoNumber}),
+                status.ship.shipType,
+              )}
+              dueDate={earliestDueDate}
+              badges={
+                <>
+                  <StateBadge state={status.classRecord?.status ?? 'no_class'} />
+                  <StateBadge state={state ?? 'no_due_dates'} />
+                </>
+              }
+            />
+            <SectionTiles status={status} />
+            <GeneralDataCard ship={status.ship} />
+            <ClassCard classRecord={status.classRecord} />
+            <SaveShipCard status={status} />
+          </>
+        )}
+      </ResourceView>
+    </ShipScreen>
+  );
+}

@@ -1,0 +1,19 @@
+import {useShipStatus} from '@domain/ship/useCases/useShipSection';
+import {selectResource} from '@infra/resourceState';
+import {findById} from '@utils/lists';
+
+export function usePeriodicalSurveyScreen(shipId: string, surveyId: string) {
+  return selectResource(
+    useShipStatus(shipId),
+    ({periodicalSurveys, certificates, continuousItems}) => {
+      const survey = findById(periodicalSurveys, surveyId);
+      return (
+        survey && {
+          survey,
+          certificate: findById(certificates, survey.certificateId),
+          items: continuousItems.filter(item => item.surveyId === surveyId),
+        }
+      );
+    },
+  );
+}

@@ -1,0 +1,45 @@
+import {listShipAlerts, summarizeShip} from '@keelmark/core';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Notice} from '@components/Notice/Notice';
+import {getVisibleData} from '@components/Resource/ResourcePlaceholder';
+import {Screen, type ScreenProps} from '@components/Screen/Screen';
+import {useShipPrefetch} from '@domain/ship/useCases/useShipPrefetch';
+import {useShipStatus} from '@domain/ship/useCases/useShipSection';
+import {useToday} from '@store/clockStore';
+import {joinFacts} from '@utils/formatting';
+
+/** The frame of every screen within a ship: it names the ship and shows its alerts. */
+export function ShipScreen({shipId, children, ...screenProps}: ScreenProps & {shipId: string}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const status = getVisibleData(useShipStatus(shipId));
+  useShipPrefetch(shipId);
+
+  const alerts = useMemo(
+    () =>
+      status
+        ? listShipAlerts(
+            {...summarizeShip(status), classStatus: status.classRecord?.status ?? null},
+            today,
+          )
+        : [],
+    [status, today],
+  );
+
+  return (
+    <Screen subtitle={status?.ship.name} {...screenProps}>
+      {alerts.length > 0 && (
+        <Notice
+          isStrip
+          tone="red"
+          message={t('ship.alerts', {
+            alerts: joinFacts(...alerts.map(alert => t(`enums.alert.${alert}`))),
+          })}
+        />
+      )}
+      {children}
+    </Screen>
+  );
+}
