@@ -2,8 +2,8 @@ import BlobUtil, {type FetchBlobResponse, type StatefulPromise} from 'react-nati
 
 import type {FileTransfers, UploadRequest} from '@infra/device/files';
 
-/** Disables Android's 60-second default. iOS keeps its 60-second idle timeout. */
-const NO_TIMEOUT = 0;
+/** The caller decides when a transfer has stalled. iOS would treat 0 as its 60-second default. */
+const IDLE_TIMEOUT_MS = 60 * 60 * 1000;
 
 /** `startTask` must return the original task, because promises derived from it lack `cancel`. */
 async function runTask(
@@ -43,7 +43,7 @@ async function buildParts({fields, file}: UploadRequest) {
 export const transfers: FileTransfers = {
   async downloadFile({url, headers, signal, onProgress, targetPath}) {
     const response = await runTask(signal, () =>
-      BlobUtil.config({path: targetPath, timeout: NO_TIMEOUT})
+      BlobUtil.config({path: targetPath, timeout: IDLE_TIMEOUT_MS})
         // Android reports 0 bytes of progress for a compressed body, whose length is unknown.
         .fetch('GET', url, {...headers, 'Accept-Encoding': 'identity'})
         .progress(receivedBytes => onProgress(receivedBytes)),
@@ -55,7 +55,7 @@ export const transfers: FileTransfers = {
     const {url, headers, signal, onProgress} = request;
     const parts = await buildParts(request);
     const response = await runTask(signal, () =>
-      BlobUtil.config({timeout: NO_TIMEOUT})
+      BlobUtil.config({timeout: IDLE_TIMEOUT_MS})
         .fetch('POST', url, {...headers, 'Content-Type': 'multipart/form-data'}, parts)
         .uploadProgress(sentBytes => onProgress(sentBytes)),
     );
