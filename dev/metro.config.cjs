@@ -1,4 +1,5 @@
 const {execFileSync} = require('node:child_process');
+const path = require('node:path');
 
 const {getDefaultConfig} = require('expo/metro-config');
 
@@ -8,4 +9,5 @@ execFileSync(process.execPath, ['--import', 'tsx', '../scripts/buildPdfViewer.ts
   stdio: 'inherit',
 });
 
-module.exports = getDefaultConfig(__dirname);
+// Expo watches only the workspaces by default, and the app's source is at the repository root.
+module.exports = {...getDefaultConfig(__dirname), watchFolders: [path.dirname(__dirname)]};
