@@ -1,4 +1,4 @@
-import {addCalendarDays, DUE_STATES, getDueState} from '@keelmark/core';
+import {addCalendarDays, DUE_STATES, matchesDueState} from '@keelmark/core';
 import {beforeAll, describe, expect, test} from 'vitest';
 
 import {
@@ -96,7 +96,7 @@ describe('the due table', () => {
     for (const dayOffset of [-46, -45, -40, -39, -31, -30, -11, -10, 0, 1, 5, 6]) {
       const today = addCalendarDays(DUE_DATE, dayOffset);
       expect(await listItems(staff, `/fleet/due?state=${state}&today=${today}`), today).toEqual(
-        deadlines.filter(deadline => getDueState(deadline, today) === state),
+        deadlines.filter(deadline => matchesDueState(deadline, state, today)),
       );
     }
   });

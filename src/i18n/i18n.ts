@@ -6,6 +6,7 @@ import {initReactI18next} from 'react-i18next';
 
 import {formatDate, formatFileSize, formatNumber, formatTimestamp} from '@utils/formatting';
 
+import {attachments} from './en/attachments';
 import {auth} from './en/auth';
 import {common} from './en/common';
 import {enums} from './en/enums';
@@ -14,7 +15,7 @@ import {fleet} from './en/fleet';
 import {settings} from './en/settings';
 import {ship} from './en/ship';
 
-const translation = {auth, common, enums, files, fleet, settings, ship};
+const translation = {attachments, auth, common, enums, files, fleet, settings, ship};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

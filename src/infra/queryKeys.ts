@@ -3,6 +3,7 @@ export type ShipSection = 'status' | 'surveys' | 'checklists' | 'documents' | 'a
 /** A persisted resource is stored under its query key, so these are part of the stored format. */
 export const queryKeys = {
   profile: () => ['profile'],
+  notificationPermission: () => ['notification-permission'],
   fleet: () => ['fleet', 'ships'],
   fleetDeadlines: () => ['fleet', 'deadlines'],
   upcomingDeadlines: () => ['fleet', 'upcoming-deadlines'],

@@ -5,7 +5,7 @@ import {RequestError} from '@api/requestError';
 import {parseResponse, throwResponseError} from '@api/responses';
 
 import type {Account} from './account';
-import type {TransferRequest, UploadRequest} from './device/files';
+import type {TransferRequest} from './device/files';
 
 /** An upload reports progress as the system buffers it, which can be well ahead of a slow link. */
 const UPLOAD_STALL_TIMEOUT_MS = 90_000;
@@ -102,7 +102,8 @@ export async function downloadFile(
   }
 }
 
-interface Upload<Body> extends TransferControls, Pick<UploadRequest, 'file'> {
+interface Upload<Body> extends TransferControls {
+  file: {path: string; type: string | null} | undefined;
   apiPath: string;
   /** Fields with no value are omitted. */
   fields: Record<string, string | null | undefined>;
@@ -127,7 +128,7 @@ export function uploadFile<Body>(
           url: api.baseUrl + apiPath,
           headers,
           fields: presentFields,
-          file,
+          file: file && {path: file.path, mime: file.type ?? 'application/octet-stream'},
         }),
     );
     return parseResponse(response, schema);

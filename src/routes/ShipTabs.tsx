@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {TabBar} from '@components/TabBar/TabBar';
+import {AttachmentsScreen} from '@screens/ship/AttachmentsScreen/AttachmentsScreen';
 import {CertificatesScreen} from '@screens/ship/CertificatesScreen/CertificatesScreen';
 import {ChecklistsScreen} from '@screens/ship/ChecklistsScreen/ChecklistsScreen';
 import {EndorsementScreen} from '@screens/ship/EndorsementScreen/EndorsementScreen';
@@ -28,6 +29,7 @@ const SCREENS: Record<keyof ShipTabRoutes, ComponentType<ShipTabProps>> = {
   History: HistoryScreen,
   Checklists: ChecklistsScreen,
   Reports: ReportsScreen,
+  Attachments: AttachmentsScreen,
 };
 
 export function ShipTabs({route}: RouteProps<'Ship'>) {

@@ -1,14 +1,18 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {useReminderSync} from '@domain/reminders/useCases/useReminderSync';
 import {useProfileSync} from '@domain/session/useCases/useProfileSync';
 import {useRefetchOnReconnect} from '@domain/session/useCases/useRefetchOnReconnect';
 import {useFleetSync} from '@domain/sync/useCases/useFleetSync';
 import {FleetRecommendationsScreen} from '@screens/fleet/FleetRecommendationsScreen/FleetRecommendationsScreen';
 import {ChangePasswordScreen} from '@screens/settings/ChangePasswordScreen/ChangePasswordScreen';
+import {AddAttachmentScreen} from '@screens/ship/AddAttachmentScreen/AddAttachmentScreen';
+import {AttachmentScreen} from '@screens/ship/AttachmentScreen/AttachmentScreen';
 import {CertificateScreen} from '@screens/ship/CertificateScreen/CertificateScreen';
 import {ChecklistScreen} from '@screens/ship/ChecklistScreen/ChecklistScreen';
 import {ContinuousItemsScreen} from '@screens/ship/ContinuousItemsScreen/ContinuousItemsScreen';
 import {DocumentScreen} from '@screens/ship/DocumentScreen/DocumentScreen';
+import {EditAttachmentScreen} from '@screens/ship/EditAttachmentScreen/EditAttachmentScreen';
 import {PeriodicalSurveyScreen} from '@screens/ship/PeriodicalSurveyScreen/PeriodicalSurveyScreen';
 import {RecommendationScreen} from '@screens/ship/RecommendationScreen/RecommendationScreen';
 import {VisitScreen} from '@screens/ship/VisitScreen/VisitScreen';
@@ -23,6 +27,7 @@ const Stack = createNativeStackNavigator<SignedInRoutes>();
 function BackgroundSync() {
   useProfileSync();
   useFleetSync();
+  useReminderSync();
   useRefetchOnReconnect();
   return null;
 }
@@ -43,6 +48,9 @@ export function SignedInNavigator() {
         <Stack.Screen name="Visit" component={VisitScreen} />
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="Document" component={DocumentScreen} />
+        <Stack.Screen name="AddAttachment" component={AddAttachmentScreen} />
+        <Stack.Screen name="Attachment" component={AttachmentScreen} />
+        <Stack.Screen name="EditAttachment" component={EditAttachmentScreen} />
       </Stack.Navigator>
     </>
   );

@@ -28,6 +28,7 @@ export const SIGNED_IN_LINKS: LinkingOptions<AllRoutes> = {
           History: 'history',
           Checklists: 'checklists',
           Reports: 'reports',
+          Attachments: 'attachments',
         },
       },
       Certificate: 'ships/:shipId/certificates/:certificateId',
@@ -40,6 +41,9 @@ export const SIGNED_IN_LINKS: LinkingOptions<AllRoutes> = {
       Visit: 'ships/:shipId/history/:visitId',
       Checklist: 'ships/:shipId/checklists/:checklistId',
       Document: 'ships/:shipId/documents/:documentId',
+      AddAttachment: 'ships/:shipId/attachments/new',
+      Attachment: 'ships/:shipId/attachments/:attachmentId',
+      EditAttachment: 'ships/:shipId/attachments/:attachmentId/edit',
     },
   },
 };

@@ -24,6 +24,7 @@ export type ShipTabRoutes = {
   History: undefined;
   Checklists: undefined;
   Reports: undefined;
+  Attachments: undefined;
 };
 
 export interface ShipTabProps {
@@ -42,6 +43,9 @@ export type SignedInRoutes = {
   Visit: {shipId: string; visitId: string};
   Checklist: {shipId: string; checklistId: string};
   Document: {shipId: string; documentId: string};
+  AddAttachment: {shipId: string};
+  Attachment: {shipId: string; attachmentId: string};
+  EditAttachment: {shipId: string; attachmentId: string};
 };
 
 export type AllRoutes = SignedOutRoutes & SignedInRoutes;

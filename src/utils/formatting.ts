@@ -1,4 +1,4 @@
-import type {CalendarDate} from '@keelmark/core';
+import {toCalendarDate, type CalendarDate} from '@keelmark/core';
 
 // Formats use the device's locale. A calendar date is parsed and formatted in UTC, so the device's
 // time zone cannot shift it by a day.
@@ -22,6 +22,11 @@ export function formatWindow(item: {
 }): string | null {
   const {windowStart, windowEnd} = item;
   return windowStart && windowEnd ? `${formatDate(windowStart)} – ${formatDate(windowEnd)}` : null;
+}
+
+/** Formats the day on which `instant` falls in the device's time zone. */
+export function formatDayOf(instant: number | string): string {
+  return formatDate(toCalendarDate(new Date(instant)));
 }
 
 /** Formats an instant in the device's current time zone. */

@@ -1,4 +1,4 @@
-import Svg, {Circle, Rect} from 'react-native-svg';
+import Svg, {Circle, Path, Rect} from 'react-native-svg';
 
 import {lightTheme} from '@theme/theme';
 
@@ -12,7 +12,7 @@ export function BrandMark({size}: {size: number}) {
       <Svg width={size} height={size} viewBox="0 0 96 96">
         <Rect width={96} height={96} rx={24} fill={blue} />
         <Circle cx={48} cy={48} r={21} fill="none" stroke={card} strokeWidth={6} />
-        <Rect x={13} y={45} width={70} height={6} fill={card} />
+        <Path d="M13 48H83" stroke={card} strokeWidth={6} />
       </Svg>
     </Box>
   );

@@ -1,4 +1,4 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {createContext, use} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,7 +14,7 @@ export const ScreenLayoutContext = createContext({
 /** The height of the home bar, or 0 when a tab bar already covers it. */
 export function useBottomInset(): number {
   const {bottom} = useSafeAreaInsets();
-  return use(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  return use(TabBarLayoutContext) === undefined ? bottom : 0;
 }
 
 /** Padding that centres scrolling content at the screen's maximum width. */

@@ -94,28 +94,19 @@ async function findCopy(account: Account, documentId: string): Promise<OfflineCo
   return copy;
 }
 
-async function downloadCopy(
-  account: Account,
-  file: RemoteFile,
-  controls: TransferControls,
-): Promise<OfflineCopy> {
-  const {collection, id, shipId, mime, sizeBytes, sha256} = file;
-  const {files} = account.device;
-  const localPath = `${shipId}/${id}.${FILE_EXTENSIONS[mime]}`;
-  await downloadFile(account, {
-    ...controls,
-    apiPath: `/${collection}/${id}/file`,
-    targetPath: getCopyPath(account, {localPath}),
-    isIntact: async path =>
-      (await files.getFileSize(path)) === sizeBytes && (await files.computeSha256(path)) === sha256,
-  });
+function getLocalPath({shipId, id, mime}: RemoteFile): string {
+  return `${shipId}/${id}.${FILE_EXTENSIONS[mime]}`;
+}
 
+/** Adds a file that has arrived at its local path to the index. */
+async function indexCopy(account: Account, file: RemoteFile): Promise<OfflineCopy> {
+  const {collection, id, shipId, sizeBytes, sha256} = file;
   const isSaved = account.offlineIndex.getState().copies[id]?.isSaved ?? false;
   const copy = {
     documentId: id,
     collection,
     shipId,
-    localPath,
+    localPath: getLocalPath(file),
     sizeBytes,
     sha256,
     isSaved,
@@ -124,6 +115,36 @@ async function downloadCopy(
   recordCopy(account, copy);
   await evictUnsavedCopies(account);
   return copy;
+}
+
+async function downloadCopy(
+  account: Account,
+  file: RemoteFile,
+  controls: TransferControls,
+): Promise<OfflineCopy> {
+  const {collection, id, sizeBytes, sha256} = file;
+  const {files} = account.device;
+  await downloadFile(account, {
+    ...controls,
+    apiPath: `/${collection}/${id}/file`,
+    targetPath: getCopyPath(account, {localPath: getLocalPath(file)}),
+    isIntact: async path =>
+      (await files.getFileSize(path)) === sizeBytes && (await files.computeSha256(path)) === sha256,
+  });
+  return indexCopy(account, file);
+}
+
+/** Keeps the uploaded file at `sourcePath` as the copy of `file`, which saves downloading it. */
+export async function adoptCopy(
+  account: Account,
+  file: RemoteFile,
+  sourcePath: string,
+): Promise<void> {
+  await account.device.files.moveFile(
+    sourcePath,
+    getCopyPath(account, {localPath: getLocalPath(file)}),
+  );
+  await indexCopy(account, file);
 }
 
 /** Returns the copy of `file` on this device, downloading it when it is missing or has changed. */

@@ -48,6 +48,12 @@ export const common = {
       message: 'Try again. If this keeps happening, update the app.',
     },
   },
+  leave: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    discard: 'Discard',
+    stay: 'Keep editing',
+  },
   crash: {
     title: 'This screen could not be shown',
     message: 'Your records and saved documents are safe.',

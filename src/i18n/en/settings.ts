@@ -5,6 +5,27 @@ export const settings = {
   changePasswordHint: 'A new password signs you out on your other devices.',
   currentPassword: 'Current password',
   passwordChanged: 'Password changed',
+  reminders: {
+    title: 'Reminders',
+    toggle: 'Due date reminders',
+    toggleHint: 'Arrive without a connection too',
+    days: 'Days ahead',
+    daysTitle: 'How early should we remind you?',
+    daysValue_one: '{{count, number}} day before each due date',
+    daysValue_other: '{{count, number}} days before each due date',
+    blocked:
+      'Reminders are on for your account, but this device does not allow notifications yet. Use the switch to allow them.',
+    partial:
+      'Reminders are set for due dates up to {{date, day}}. Later ones are added as you use the app.',
+    deniedTitle: 'Notifications are turned off',
+    deniedMessage:
+      'Open your device’s Settings, choose Keelmark, then Notifications, and allow them. Then turn reminders on again.',
+    openSettings: 'Open device settings',
+    dueOn_one: 'Due {{date, day}}',
+    dueOn_other: '{{count, number}} items due {{date, day}}',
+    dueFrom: '{{count, number}} items coming due, the first on {{date, day}}',
+    more: 'and {{count, number}} more',
+  },
   device: 'This device',
   dateFormat: 'Date format',
   dateFormatValue: '{{today, day}} · from your device ({{locale}})',

@@ -12,9 +12,11 @@ export function useProfileSync() {
   const sessionService = useSessionService();
   return useQuery({
     queryKey: queryKeys.profile(),
-    async queryFn() {
+    async queryFn({signal}) {
       const profile = await api.request('GET', '/me', profileSchema);
-      sessionService.acceptProfile(profile);
+      if (!signal.aborted) {
+        sessionService.acceptProfile(profile);
+      }
       return profile;
     },
   });

@@ -1,3 +1,4 @@
+import {ATTACHMENT_ROLES, ROLES} from '@keelmark/core';
 import {useQuery} from '@tanstack/react-query';
 
 import {useAccount} from '@infra/account';
@@ -6,6 +7,7 @@ import type {ResourceState} from '@infra/resourceState';
 import {usePersistedResource} from '@infra/usePersistedResource';
 
 import {useFleet} from '../../fleet/useCases/useFleet';
+import {useHasRole} from '../../session/useCases/useProfile';
 import {createShipSectionQuery, pickLatestRevision, type SectionBodies} from '../shipApi';
 import type {ShipListSection} from '../shipSections';
 
@@ -27,11 +29,16 @@ function useShipSection<Section extends ShipSection>(
   // Attachments are not part of a ship's revision, so it says nothing about their age.
   const knownRevision =
     section === 'attachments' ? undefined : pickLatestRevision(fleetRow, statusEntry ?? undefined);
+  const isPermitted = useHasRole(section === 'attachments' ? ATTACHMENT_ROLES : ROLES);
   const resource = usePersistedResource(
-    createShipSectionQuery(account, shipId, section),
+    {...createShipSectionQuery(account, shipId, section), enabled: isPermitted},
     knownRevision,
   );
-  return {...resource, data: resource.data?.body};
+  return {
+    ...resource,
+    data: resource.data?.body,
+    failure: isPermitted ? resource.failure : 'forbidden',
+  };
 }
 
 export function useShipStatus(shipId: string) {

@@ -16,6 +16,7 @@ import {Text} from '@components/Text/Text';
 import {describeOrganisation, describeRole} from '@i18n/describeProfile';
 import {getDeviceLocale, joinFacts} from '@utils/formatting';
 
+import {ReminderSettings} from './ReminderSettings';
 import {useSettingsScreen} from './useSettingsScreen';
 
 export function SettingsScreen() {
@@ -40,6 +41,7 @@ export function SettingsScreen() {
   return (
     <Screen isRoot tone="blue" title={t('settings.title')} toolbar={accountSummary}>
       <ScrollContent>
+        <ReminderSettings />
         <SectionLabel>{t('settings.device')}</SectionLabel>
         <Card>
           <RowGroup>

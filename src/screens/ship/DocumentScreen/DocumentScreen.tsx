@@ -12,7 +12,6 @@ export function DocumentScreen({route}: RouteProps<'Document'>) {
   const {resource, validity = 'valid'} = useDocumentScreen(shipId, documentId);
   return (
     <RemoteFileViewer
-      shipId={shipId}
       resource={resource}
       notices={
         <>

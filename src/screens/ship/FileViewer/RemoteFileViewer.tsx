@@ -4,13 +4,12 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/Button/Button';
 import {Notice} from '@components/Notice/Notice';
+import {PlaceholderScreen} from '@components/Resource/PlaceholderScreen';
 import {getVisibleData} from '@components/Resource/ResourcePlaceholder';
-import {ResourceView} from '@components/Resource/ResourceView';
 import type {RemoteFile} from '@domain/files/offlineCopies';
 import {useOpenedFile} from '@domain/files/useCases/useOpenedFile';
 import type {ResourceState} from '@infra/resourceState';
 
-import {ShipScreen} from '../shared/ShipScreen';
 import {FileViewer} from './FileViewer';
 
 function OpenedFileViewer({file, notices}: {file: RemoteFile; notices: ReactNode}) {
@@ -52,21 +51,16 @@ function OpenedFileViewer({file, notices}: {file: RemoteFile; notices: ReactNode
 }
 
 interface RemoteFileViewerProps {
-  shipId: string;
   resource: ResourceState<RemoteFile>;
   notices?: ReactNode;
 }
 
 /** The viewer of a document or attachment, which it caches and can save offline. */
-export function RemoteFileViewer({shipId, resource, notices}: RemoteFileViewerProps) {
+export function RemoteFileViewer({resource, notices}: RemoteFileViewerProps) {
   const {t} = useTranslation();
   const file = getVisibleData(resource);
   if (file) {
     return <OpenedFileViewer key={`${file.id}:${file.sha256}`} file={file} notices={notices} />;
   }
-  return (
-    <ShipScreen shipId={shipId} title={t('files.title')}>
-      <ResourceView resource={resource}>{() => null}</ResourceView>
-    </ShipScreen>
-  );
+  return <PlaceholderScreen title={t('files.title')} resource={resource} />;
 }

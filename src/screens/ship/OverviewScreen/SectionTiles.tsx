@@ -37,6 +37,7 @@ function useTileCaptions(status: ShipStatus): Record<Exclude<ShipTabName, 'Overv
       count: recommendations.filter(isOpenItem).length,
     }),
     Endorsement: lastVisit ? formatDate(lastVisit.date) : t('ship.overview.count', {count: 0}),
+    Attachments: describeCount(useShipList(ship.id, 'attachments')),
     History: describeCount(useShipList(ship.id, 'surveys')),
     Checklists: describeCount(useShipList(ship.id, 'checklists')),
     Reports: describeCount(

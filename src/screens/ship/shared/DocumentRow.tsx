@@ -1,10 +1,10 @@
-import {toCalendarDate, type ShipDocument} from '@keelmark/core';
+import type {ShipDocument} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '@components/ListRow/ListRow';
 import {Pill} from '@components/Pill/Pill';
 import {StateBadge} from '@components/StateBadge/StateBadge';
-import {formatDate, formatFileSize, joinFacts} from '@utils/formatting';
+import {formatDate, formatDayOf, formatFileSize, joinFacts} from '@utils/formatting';
 
 import {SavedMark} from './SavedMark';
 import {useShipNavigation} from './useShipNavigation';
@@ -18,7 +18,7 @@ export function DocumentRow({document}: {document: ShipDocument}) {
       icon={mime === 'application/pdf' ? 'file-pdf-box' : 'text-box'}
       title={title}
       subtitle={joinFacts(
-        formatDate(visitDate ?? toCalendarDate(new Date(createdAt))),
+        visitDate ? formatDate(visitDate) : formatDayOf(createdAt),
         t(`enums.documentFormat.${mime}`),
         formatFileSize(sizeBytes),
       )}
