@@ -1,6 +1,6 @@
 declare const process: {env: {EXPO_PUBLIC_API_URL?: string}};
 
-/** Returns the API address that the bundler inlined, without a trailing slash. */
+/** Returns the API address that Metro inlined at build time, without a trailing slash. */
 export function readApiUrl(): string {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
   if (!apiUrl) {
