@@ -3,7 +3,7 @@ import type {ErrorCode, FieldErrors, Profile, Role} from '@keelmark/core';
 
 import type {Tables} from './tables';
 
-export interface PublicRequest {
+interface PublicRequest {
   tables: Tables;
   message: IncomingMessage;
   /** The path's `:id` segment. */

@@ -2,6 +2,7 @@ import {execFile, spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {createRequire} from 'node:module';
 import path from 'node:path';
+import {createInterface} from 'node:readline';
 import {setTimeout as sleep} from 'node:timers/promises';
 import {fileURLToPath} from 'node:url';
 import {promisify} from 'node:util';
@@ -23,7 +24,7 @@ const EXPO_OPTIONS = {
 const START_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 250;
 
-export interface WebDevServer {
+interface WebDevServer {
   url: string;
   /** Resolves when the process has exited, for any reason. */
   exited: Promise<unknown>;
@@ -63,12 +64,17 @@ async function buildBundle(url: string, page: string): Promise<void> {
 export async function startWebDevServer(): Promise<WebDevServer> {
   const port = await findFreePort();
   const url = `http://localhost:${port}`;
-  // Expo's standard output is dropped because it advertises `url`, which has no API behind it.
   const child = spawn(
     process.execPath,
     [EXPO_CLI, 'start', '--web', '--localhost', '--port', String(port)],
-    {...EXPO_OPTIONS, stdio: ['ignore', 'ignore', 'inherit']},
+    {...EXPO_OPTIONS, stdio: ['ignore', 'pipe', 'inherit']},
   );
+  // Expo advertises `url`, which has no API behind it, so those lines are not printed.
+  createInterface(child.stdout).on('line', line => {
+    if (!line.includes(url)) {
+      console.log(line);
+    }
+  });
   const exited = once(child, 'exit');
   process.once('exit', () => child.kill());
 
