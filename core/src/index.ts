@@ -1,4 +1,5 @@
 export * from './rules/calendarDate';
+export * from './rules/certificateCatalogue';
 export * from './rules/certificateValidity';
 export * from './rules/collections';
 export * from './rules/deadlines';

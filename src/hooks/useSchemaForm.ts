@@ -50,6 +50,7 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     isDirty,
     isSubmitting,
     formError: errors.root?.message,
+    hasFieldErrors: Object.keys(errors).some(name => name !== 'root'),
     submit: () => {
       if (!isSubmitting) {
         void handleSubmit();

@@ -1,4 +1,11 @@
-import {countDaysBetween, type CalendarDate, type Deadline} from '@keelmark/core';
+import {
+  countDaysBetween,
+  type CalendarDate,
+  type Deadline,
+  type ProposedDates,
+} from '@keelmark/core';
+
+import {formatWindow} from '@utils/formatting';
 
 import {i18n} from './i18n';
 
@@ -16,4 +23,15 @@ export function describeDeadline({kind, title, itemCount}: Deadline): string {
   return kind === 'continuous_items'
     ? `${title}: ${i18n.t('fleet.due.itemCount', {count: itemCount})}`
     : title;
+}
+
+/** Describes a survey's window or, when it has none, its due date. */
+export function describeNextDates(dates: ProposedDates): string {
+  const window = formatWindow(dates);
+  if (window !== null) {
+    return i18n.t('ship.window', {window});
+  }
+  return dates.dueDate
+    ? i18n.t('ship.due', {date: dates.dueDate})
+    : i18n.t('enums.state.no_due_date');
 }

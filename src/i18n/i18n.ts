@@ -6,16 +6,18 @@ import {initReactI18next} from 'react-i18next';
 
 import {formatDate, formatFileSize, formatNumber, formatTimestamp} from '@utils/formatting';
 
+import {admin} from './en/admin';
 import {attachments} from './en/attachments';
 import {auth} from './en/auth';
 import {common} from './en/common';
 import {enums} from './en/enums';
+import {fields} from './en/fields';
 import {files} from './en/files';
 import {fleet} from './en/fleet';
 import {settings} from './en/settings';
 import {ship} from './en/ship';
 
-const translation = {attachments, auth, common, enums, files, fleet, settings, ship};
+const translation = {admin, attachments, auth, common, enums, fields, files, fleet, settings, ship};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -6,6 +6,7 @@ import type {IconName} from '@components/Icon/Icon';
 import {TabBar} from '@components/TabBar/TabBar';
 import {useStoredFleetDeadlines} from '@domain/fleet/useCases/useFleetDeadlines';
 import {useHasRole} from '@domain/session/useCases/useProfile';
+import {AdminHomeScreen} from '@screens/admin/AdminHomeScreen/AdminHomeScreen';
 import {DueDatesScreen} from '@screens/fleet/DueDatesScreen/DueDatesScreen';
 import {FleetScreen} from '@screens/fleet/FleetScreen/FleetScreen';
 import {SettingsScreen} from '@screens/settings/SettingsScreen/SettingsScreen';
@@ -18,6 +19,7 @@ const Tabs = createBottomTabNavigator<HomeTabRoutes>();
 const ICONS: Record<keyof HomeTabRoutes, IconName> = {
   Fleet: 'ferry',
   DueDates: 'calendar-clock',
+  Admin: 'shield-account',
   Settings: 'cog',
 };
 
@@ -25,6 +27,7 @@ export function HomeTabs() {
   const {t} = useTranslation();
   const today = useToday();
   const hasDueTable = useHasRole(COMPANY_ROLES);
+  const isStaff = useHasRole(['staff']);
   const overdueCount = useStoredFleetDeadlines()?.filter(
     deadline => getDueState(deadline, today) === 'overdue',
   ).length;
@@ -41,6 +44,9 @@ export function HomeTabs() {
           component={DueDatesScreen}
           options={{title: t('fleet.due.title'), tabBarBadge: overdueCount}}
         />
+      )}
+      {isStaff && (
+        <Tabs.Screen name="Admin" component={AdminHomeScreen} options={{title: t('admin.title')}} />
       )}
       <Tabs.Screen
         name="Settings"

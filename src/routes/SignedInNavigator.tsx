@@ -1,6 +1,5 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
-
 import {useReminderSync} from '@domain/reminders/useCases/useReminderSync';
+import {useHasRole} from '@domain/session/useCases/useProfile';
 import {useProfileSync} from '@domain/session/useCases/useProfileSync';
 import {useRefetchOnReconnect} from '@domain/session/useCases/useRefetchOnReconnect';
 import {useFleetSync} from '@domain/sync/useCases/useFleetSync';
@@ -17,11 +16,10 @@ import {PeriodicalSurveyScreen} from '@screens/ship/PeriodicalSurveyScreen/Perio
 import {RecommendationScreen} from '@screens/ship/RecommendationScreen/RecommendationScreen';
 import {VisitScreen} from '@screens/ship/VisitScreen/VisitScreen';
 
+import {adminScreens} from './adminScreens';
 import {HomeTabs} from './HomeTabs';
-import type {SignedInRoutes} from './routeTypes';
 import {ShipTabs} from './ShipTabs';
-
-const Stack = createNativeStackNavigator<SignedInRoutes>();
+import {SignedInStack as Stack} from './signedInStack';
 
 /** A separate component, so that its subscriptions do not render the navigator again. */
 function BackgroundSync() {
@@ -33,6 +31,7 @@ function BackgroundSync() {
 }
 
 export function SignedInNavigator() {
+  const isStaff = useHasRole(['staff']);
   return (
     <>
       <BackgroundSync />
@@ -51,6 +50,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="AddAttachment" component={AddAttachmentScreen} />
         <Stack.Screen name="Attachment" component={AttachmentScreen} />
         <Stack.Screen name="EditAttachment" component={EditAttachmentScreen} />
+        {isStaff && adminScreens}
       </Stack.Navigator>
     </>
   );

@@ -3,9 +3,38 @@ import {getStateFromPath, type LinkingOptions} from '@react-navigation/native';
 
 import {setPendingLink} from '@store/sessionStore';
 
-import type {AllRoutes} from './routeTypes';
+import type {AdminRoutes, AllRoutes} from './routeTypes';
 
 const PREFIXES = ['keelmark://'];
+
+const ADMIN_LINKS: Record<keyof AdminRoutes, string> = {
+  AdminShips: 'admin/ships',
+  AdminCompanies: 'admin/companies',
+  AdminUsers: 'admin/users',
+  AdminGrants: 'admin/grants',
+  AdminDrafts: 'admin/drafts',
+  AuditLog: 'admin/changes',
+  LookupLog: 'admin/lookups',
+  AdminShip: 'admin/ships/:shipId',
+  AdminShipRecords:
+    'admin/ships/:shipId/:section(visits|certificates|surveys|items|recommendations|documents)',
+  ShipAccess: 'admin/ships/:shipId/access',
+  VisitEditor: 'admin/ships/:shipId/visits/:visitId',
+  PublishVisit: 'admin/ships/:shipId/visits/:visitId/publish',
+  CompanyForm: 'admin/company/:id?',
+  UserForm: 'admin/user/:id?',
+  ShipForm: 'admin/ship/:id?',
+  GrantForm: 'admin/grant/:id?',
+  ClassForm: 'admin/ships/:shipId/class',
+  CertificateForm: 'admin/ships/:shipId/certificate/:id?',
+  SurveyForm: 'admin/ships/:shipId/survey/:id?',
+  ItemForm: 'admin/ships/:shipId/item/:id?',
+  RecommendationForm: 'admin/ships/:shipId/recommendation/:id?',
+  VisitForm: 'admin/ships/:shipId/visit/:id?',
+  OperationForm: 'admin/ships/:shipId/visits/:visitId/operation/:id?',
+  ChecklistForm: 'admin/ships/:shipId/visits/:visitId/checklist/:id?',
+  DocumentForm: 'admin/ships/:shipId/document/:id?',
+};
 
 export const SIGNED_IN_LINKS: LinkingOptions<AllRoutes> = {
   prefixes: PREFIXES,
@@ -13,7 +42,8 @@ export const SIGNED_IN_LINKS: LinkingOptions<AllRoutes> = {
     // Keeps Fleet under a linked screen, so that its back button has a destination.
     initialRouteName: 'Home',
     screens: {
-      Home: {screens: {Fleet: 'fleet', DueDates: 'due', Settings: 'settings'}},
+      Home: {screens: {Fleet: 'fleet', DueDates: 'due', Admin: 'admin', Settings: 'settings'}},
+      ...ADMIN_LINKS,
       FleetRecommendations: 'recommendations',
       ChangePassword: 'settings/password',
       Ship: {

@@ -11,6 +11,7 @@ export type SignedOutRoutes = {
 export type HomeTabRoutes = {
   Fleet: undefined;
   DueDates: undefined;
+  Admin: undefined;
   Settings: undefined;
 };
 
@@ -31,7 +32,44 @@ export interface ShipTabProps {
   shipId: string;
 }
 
-export type SignedInRoutes = {
+/** A form edits the record `id`, or creates one when `id` is absent. */
+type FormParams = {id?: string};
+type ShipFormParams = FormParams & {shipId: string};
+type SearchParams = {q?: string};
+type LogParams = {shipId?: string; userId?: string};
+
+export type AdminSection =
+  'visits' | 'certificates' | 'surveys' | 'items' | 'recommendations' | 'documents';
+
+export type AdminRoutes = {
+  AdminShips: SearchParams | undefined;
+  AdminCompanies: SearchParams | undefined;
+  AdminUsers: SearchParams | undefined;
+  AdminGrants: SearchParams | undefined;
+  AdminDrafts: undefined;
+  AuditLog: LogParams | undefined;
+  LookupLog: LogParams | undefined;
+  AdminShip: {shipId: string};
+  AdminShipRecords: {shipId: string; section: AdminSection};
+  ShipAccess: {shipId: string};
+  VisitEditor: {shipId: string; visitId: string};
+  PublishVisit: {shipId: string; visitId: string};
+  CompanyForm: FormParams | undefined;
+  UserForm: FormParams | undefined;
+  ShipForm: FormParams | undefined;
+  GrantForm: Partial<ShipFormParams> | undefined;
+  ClassForm: {shipId: string};
+  CertificateForm: ShipFormParams & {visitId?: string; replacesId?: string};
+  SurveyForm: ShipFormParams;
+  ItemForm: ShipFormParams;
+  RecommendationForm: ShipFormParams & {visitId?: string};
+  VisitForm: ShipFormParams;
+  OperationForm: ShipFormParams & {visitId: string};
+  ChecklistForm: ShipFormParams & {visitId: string};
+  DocumentForm: ShipFormParams & {visitId?: string; certificateId?: string};
+};
+
+export type SignedInRoutes = AdminRoutes & {
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
   FleetRecommendations: undefined;
   ChangePassword: undefined;

@@ -86,7 +86,8 @@ export function validateUserScope(
 
 export function validateGrantee(grant: OptionalFields<'userId' | 'companyId'>): FieldErrors {
   const namesExactlyOne = Boolean(grant.userId) !== Boolean(grant.companyId);
-  return namesExactlyOne ? {} : {companyId: 'Choose either a company or a user'};
+  const message = 'Choose either a company or a user';
+  return namesExactlyOne ? {} : {companyId: message, userId: message};
 }
 
 /** Adapts a validator to zod's `superRefine`. */

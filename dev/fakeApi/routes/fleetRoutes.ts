@@ -1,7 +1,7 @@
 import {
   fleetDeadlineQuerySchema,
   getDeadlineKey,
-  getDueState,
+  matchesDueState,
   isOpenRecommendation,
   listDeadlines,
   normalizeImoNumber,
@@ -88,7 +88,7 @@ export const FLEET_ROUTES = [
     const deadlines = listFleetDeadlines(request)
       .filter(deadline => !shipId || deadline.shipId === shipId)
       .filter(deadline => !from || deadline.dueDate >= from)
-      .filter(deadline => !state || !today || getDueState(deadline, today) === state);
+      .filter(deadline => !state || !today || matchesDueState(deadline, state, today));
     return {body: getPage(sortRows(deadlines, compareAscending(getDeadlineKey)), pageQuery)};
   }),
 

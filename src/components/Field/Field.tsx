@@ -1,21 +1,38 @@
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {LAYOUT, type ColorName} from '@theme/theme';
 
 import {Box, type BoxStyleProps} from '../Box/Box';
+import {Row} from '../Row/Row';
 import {Text} from '../Text/Text';
 
 export interface FieldProps {
   label: string;
+  isOptional?: boolean;
   hint?: string;
   error?: string;
 }
 
 /** The label above a control, and its error or hint below. */
-export function Field({label, hint, error, children}: Partial<FieldProps> & {children: ReactNode}) {
+export function Field({
+  label,
+  isOptional,
+  hint,
+  error,
+  children,
+}: Partial<FieldProps> & {children: ReactNode}) {
+  const {t} = useTranslation();
   return (
     <Box gap="xxs">
-      {label !== undefined && <Text variant="bodyMedium">{label}</Text>}
+      {label !== undefined && (
+        <Row>
+          <Text variant="bodyMedium" flex={1}>
+            {label}
+          </Text>
+          {isOptional && <Text variant="small">{t('common.optional')}</Text>}
+        </Row>
+      )}
       {children}
       {error ? (
         <Text variant="smallMedium" color="red" role="alert" aria-live="polite">

@@ -12,6 +12,8 @@ export interface Submission {
   submit: () => void;
   isSubmitting: boolean;
   formError: string | undefined;
+  /** The fields in error may be scrolled out of view, so the footer mentions them. */
+  hasFieldErrors?: boolean;
 }
 
 interface FormScreenProps extends ScreenProps {
@@ -29,7 +31,8 @@ export function FormScreen({
 }: FormScreenProps) {
   const {t} = useTranslation();
   const isOffline = useIsOffline();
-  const {submit, isSubmitting, formError} = submission;
+  const {submit, isSubmitting, hasFieldErrors} = submission;
+  const formError = hasFieldErrors ? t('common.checkFields') : submission.formError;
   return (
     <Screen
       maxWidth={LAYOUT.formWidth}

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {i18n} from '@i18n/i18n';
 import type {ResourceFailure, ResourceState} from '@infra/resourceState';
 
 import {EmptyState} from '../EmptyState/EmptyState';
@@ -16,6 +17,11 @@ const FAILURE_ICONS: Record<ResourceFailure, IconName> = {
 /** The data that a screen may show. Cached data is withheld once the server answers 403. */
 export function getVisibleData<Data>({data, failure}: ResourceState<Data>): Data | undefined {
   return failure === 'forbidden' ? undefined : data;
+}
+
+/** Says in a few words why a resource has no data. */
+export function describeAbsence({failure}: ResourceState<unknown>): string {
+  return failure ? i18n.t(`common.failure.${failure}.title`) : i18n.t('common.loading');
 }
 
 /** Stands in for data that is absent, so that it never reads as an empty list. */

@@ -19,6 +19,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField({
   label,
+  isOptional,
   hint,
   error,
   icon,
@@ -33,7 +34,12 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <Field label={isLabelHidden ? undefined : label} hint={hint} error={error}>
+    <Field
+      label={isLabelHidden ? undefined : label}
+      isOptional={isOptional}
+      hint={hint}
+      error={error}
+    >
       <Box {...getControlFrame({hasError: Boolean(error), isFocused})}>
         {icon && <Icon name={icon} color={isFocused ? 'blue' : 'textFaint'} />}
         <TextInput

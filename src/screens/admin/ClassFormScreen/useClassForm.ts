@@ -1,0 +1,39 @@
+import {updateClassRecordSchema} from '@keelmark/core';
+import {useTranslation} from 'react-i18next';
+
+import {useRecordWrites} from '@domain/admin/useCases/useRecordWrites';
+import {useToday} from '@store/clockStore';
+
+import type {ShipFormProps} from '../forms/RecordLoader';
+import {useFormValue, useRecordForm} from '../forms/useRecordForm';
+
+export function useClassForm({status: {ship, classRecord}}: ShipFormProps<'class_record'>) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {updateRecord} = useRecordWrites();
+  const storedStatus = classRecord?.status ?? 'in_class';
+
+  const form = useRecordForm({
+    entity: 'class_record',
+    record: classRecord ? {...classRecord, id: ship.id} : undefined,
+    schema: updateClassRecordSchema.refine(
+      input => input.status === storedStatus || input.statusReason,
+      {path: ['statusReason'], error: t('admin.ship.reasonRequired')},
+    ),
+    defaults: {
+      notation: null,
+      status: 'in_class',
+      classEntryDate: null,
+      statusDate: null,
+      statusReason: null,
+    },
+    // The first update creates the record, whose id is that of its ship.
+    create: ({id, ...input}) => updateRecord('class_record', ship.id, input),
+  });
+
+  return {
+    form,
+    isStatusChanging: useFormValue(form, 'status') !== storedStatus,
+    proposeStatusDate: () => form.fillValues({statusDate: today}),
+  };
+}

@@ -1,0 +1,73 @@
+import {useTranslation} from 'react-i18next';
+
+import {Box} from '@components/Box/Box';
+import {FormScreen} from '@components/FormScreen/FormScreen';
+import {InfoCard} from '@components/InfoCard/InfoCard';
+import {ListRow} from '@components/ListRow/ListRow';
+import {RowGroup} from '@components/ListRow/RowGroup';
+import {Notice} from '@components/Notice/Notice';
+import {PlaceholderScreen} from '@components/Resource/PlaceholderScreen';
+import {Text} from '@components/Text/Text';
+import {describeError} from '@i18n/describeError';
+import type {RouteProps} from '@routes/routeTypes';
+import {LAYOUT} from '@theme/theme';
+import {joinFacts} from '@utils/formatting';
+
+import {ChangeList} from '../shared/ChangeList';
+import {describeAction} from '../shared/describeAction';
+import {toVisitRow} from '../shared/recordRows';
+import {usePublishVisitScreen} from './usePublishVisitScreen';
+
+export function PublishVisitScreen({route}: RouteProps<'PublishVisit'>) {
+  const {t} = useTranslation();
+  const {resource, publishing, shipName} = usePublishVisitScreen(route.params);
+  const topBar = {tone: 'green', title: t('admin.publish.title'), subtitle: shipName} as const;
+  if (!resource.data) {
+    return <PlaceholderScreen {...topBar} resource={resource} />;
+  }
+
+  const {visit, changes, warnings, releasedDrafts, fingerprint} = resource.data;
+  const submission = {
+    submit: () => publishing.mutate(fingerprint),
+    isSubmitting: publishing.isPending,
+    formError: publishing.error ? describeError(publishing.error) : undefined,
+  };
+  return (
+    <FormScreen
+      {...topBar}
+      resource={resource}
+      maxWidth={LAYOUT.contentWidth}
+      submitLabel={t('admin.publish.submit')}
+      submission={submission}
+    >
+      {warnings.map(({code, label}, index) => (
+        <Notice key={index} tone="amber" message={t(`admin.publish.warning.${code}`, {label})} />
+      ))}
+      <InfoCard icon="swap-horizontal" title={t('admin.publish.changes')}>
+        <RowGroup emptyMessage={t('admin.publish.noChanges')}>
+          {changes.map(({id, label, before, after}) => (
+            <Box key={id} gap="xs">
+              <Text variant="bodyBold">{label}</Text>
+              <ChangeList before={before} after={after} />
+            </Box>
+          ))}
+        </RowGroup>
+      </InfoCard>
+      <InfoCard icon="eye" title={t('admin.publish.released')}>
+        <RowGroup>
+          <ListRow {...toVisitRow(visit)} footer={null} />
+          {releasedDrafts.map(({id, entity, label, replacedLabel}) => (
+            <ListRow
+              key={id}
+              title={label}
+              subtitle={joinFacts(
+                describeAction('new', entity),
+                replacedLabel && t('admin.publish.replaces', {label: replacedLabel}),
+              )}
+            />
+          ))}
+        </RowGroup>
+      </InfoCard>
+    </FormScreen>
+  );
+}

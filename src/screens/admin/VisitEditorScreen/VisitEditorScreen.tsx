@@ -1,0 +1,97 @@
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@components/Button/Button';
+import {IconButton} from '@components/IconButton/IconButton';
+import {InfoCard} from '@components/InfoCard/InfoCard';
+import {ListRow} from '@components/ListRow/ListRow';
+import {RowGroup} from '@components/ListRow/RowGroup';
+import {ResourceView} from '@components/Resource/ResourceView';
+import {Screen} from '@components/Screen/Screen';
+import {StateBadge} from '@components/StateBadge/StateBadge';
+import {Text} from '@components/Text/Text';
+import type {RouteProps} from '@routes/routeTypes';
+import {formatDate, joinFacts} from '@utils/formatting';
+
+import {HeroCard} from '../../ship/shared/HeroCard';
+import {describeAction} from '../shared/describeAction';
+import {UnpublishDialog} from './UnpublishDialog';
+import {useVisitEditorScreen, VISIT_PARTS} from './useVisitEditorScreen';
+
+export function VisitEditorScreen({route}: RouteProps<'VisitEditor'>) {
+  const {t} = useTranslation();
+  const {resource, unpublishDialog, openForm, openDetails, openPreview} = useVisitEditorScreen(
+    route.params,
+  );
+
+  const mainAction = resource.data?.visit.published ? (
+    <Button
+      variant="danger"
+      icon="eye-off"
+      label={t('admin.publish.unpublish')}
+      onPress={unpublishDialog.open}
+    />
+  ) : (
+    <Button icon="publish" label={t('admin.publish.review')} onPress={openPreview} />
+  );
+
+  return (
+    <Screen
+      tone="green"
+      title={t('admin.visit.title')}
+      subtitle={resource.data?.shipName}
+      resource={resource}
+      footer={resource.data && mainAction}
+    >
+      <ResourceView resource={resource}>
+        {({visit: {date, port, surveyorCode, published, publishedAt}, rows}) => (
+          <>
+            <HeroCard
+              icon="stamper"
+              title={port}
+              subtitle={joinFacts(formatDate(date), surveyorCode)}
+              badges={<StateBadge state={published ? 'published' : 'draft'} />}
+            >
+              <Text color="textSecond">
+                {publishedAt
+                  ? t('admin.visit.publishedNotice', {publishedAt})
+                  : t('admin.visit.draftNotice')}
+              </Text>
+              <Button
+                variant="outline"
+                isCompact
+                icon="pencil"
+                label={t('admin.visit.editDetails')}
+                onPress={openDetails}
+              />
+            </HeroCard>
+            {VISIT_PARTS.map(({name, entity, icon, formRoute}) => (
+              <InfoCard
+                key={name}
+                icon={icon}
+                title={t(`admin.visit.${name}`)}
+                accessory={
+                  (!published || entity === 'document') && (
+                    <IconButton
+                      icon="plus-circle"
+                      label={describeAction('add', entity)}
+                      onPress={() => openForm(formRoute)}
+                    />
+                  )
+                }
+              >
+                <RowGroup emptyMessage={t('admin.none')}>
+                  {rows[name].map(row => (
+                    <ListRow key={row.id} {...row} onPress={() => openForm(formRoute, row.id)} />
+                  ))}
+                </RowGroup>
+              </InfoCard>
+            ))}
+          </>
+        )}
+      </ResourceView>
+      {unpublishDialog.isOpen && (
+        <UnpublishDialog visitId={route.params.visitId} onClose={unpublishDialog.close} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {parseDateText} from '@components/DateField/DateField';
+import {Notice} from '@components/Notice/Notice';
+import type {FieldName} from '@i18n/describeFields';
+
+/** Says who will see the record once it is saved. */
+export function VisibilityNotice({isDraft}: {isDraft: boolean}) {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      tone={isDraft ? 'amber' : 'blue'}
+      icon={isDraft ? 'eye-off' : 'eye'}
+      message={t(isDraft ? 'admin.draftOnSave' : 'admin.liveOnSave')}
+    />
+  );
+}
+
+/** Points out a due date that is not the last day of the window. */
+export function DueDateNotice({
+  dueField,
+  windowEndField,
+}: {
+  dueField: FieldName;
+  windowEndField: FieldName;
+}) {
+  const {t} = useTranslation();
+  const dueDate = parseDateText(useWatch({name: dueField}));
+  const windowEnd = parseDateText(useWatch({name: windowEndField}));
+  if (!dueDate || !windowEnd || dueDate === windowEnd) {
+    return null;
+  }
+  return <Notice tone="amber" message={t('admin.survey.dueDiffers', {date: windowEnd})} />;
+}
