@@ -36,6 +36,9 @@ export const FILE_EXTENSIONS = {
   'image/jpeg': 'jpg',
   'image/png': 'png',
   'text/markdown': 'md',
+  'text/csv': 'csv',
+  'text/calendar': 'ics',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet': 'xlsx',
 } as const;
 export type FileMime = keyof typeof FILE_EXTENSIONS;
 
