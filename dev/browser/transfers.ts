@@ -19,7 +19,7 @@ export const transfers: FileTransfers = {
     }
     await writeFile(targetPath, new Blob(chunks));
     signal.throwIfAborted();
-    return {status: response.status};
+    return {status: response.status, etag: response.headers.get('etag') ?? undefined};
   },
 
   async uploadFile({url, headers, signal, onProgress, fields, file}) {

@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 
 import {SESSION_IDLE_LIFETIME} from './accounts/sessions';
 import {addToNow} from './database/expressions';
+import {queueWeeklyMails} from './mail/weeklyMail';
 import type {Services} from './services';
 
 const EXPIRING_TABLES = [
@@ -11,8 +12,13 @@ const EXPIRING_TABLES = [
   'attempt_counters',
 ] as const;
 
-/** Removes expired rows and abandoned temporary files. Safe to run on several servers at once. */
-export async function runMaintenance({database, fileStore}: Services): Promise<void> {
+/**
+ * Queues the weekly mail, and removes expired rows and abandoned temporary files. Safe to run on
+ * several servers at once.
+ */
+export async function runMaintenance(services: Services): Promise<void> {
+  const {database, fileStore} = services;
+  await queueWeeklyMails(services);
   for (const table of EXPIRING_TABLES) {
     await database
       .deleteFrom(table)

@@ -6,9 +6,11 @@ import {addLogRoutes} from './audit/logRoutes';
 import {addCertificateRoutes} from './certificates/certificateRoutes';
 import {addCompanyRoutes} from './companies/companyRoutes';
 import {addDocumentRoutes} from './documents/documentRoutes';
+import {addExportRoutes} from './exports/exportRoutes';
 import {addFleetRoutes} from './fleet/fleetRoutes';
 import {addGrantRoutes} from './grants/grantRoutes';
 import {EMPTY_BODY, type Api} from './http/routeTypes';
+import {addImportRoutes} from './imports/importRoutes';
 import {addLookupRoutes} from './lookups/lookupRoutes';
 import {addPeriodicalSurveyRoutes} from './periodicalSurveys/periodicalSurveyRoutes';
 import {addPublishingRoutes} from './publishing/publishingRoutes';
@@ -33,6 +35,7 @@ export function addRoutes(api: Api): void {
 
   addAccountRoutes(api);
   addFleetRoutes(api);
+  addExportRoutes(api);
   addLookupRoutes(api);
   addShipRoutes(api);
   addCertificateRoutes(api);
@@ -45,5 +48,6 @@ export function addRoutes(api: Api): void {
   addCompanyRoutes(api);
   addUserRoutes(api);
   addGrantRoutes(api);
+  addImportRoutes(api);
   addLogRoutes(api);
 }

@@ -4,7 +4,7 @@ import {openDatabase} from './database/connection';
 import {migrateDatabase} from './database/migrate';
 import {FileStore} from './files/fileStore';
 import {createApi} from './http/api';
-import {composeCodeMail} from './mail/codeMail';
+import {composeMail} from './mail/composeMail';
 import {MailQueue} from './mail/mailQueue';
 import {createSmtpSender} from './mail/smtpSender';
 import {runMaintenance} from './maintenance';
@@ -35,7 +35,12 @@ export async function startServer(
   const api = await createApi({logger, trustProxy: settings.TRUST_PROXY});
   const database = openDatabase(settings.DATABASE_URL);
   const mailQueue = new MailQueue(settings.DATABASE_URL, api.log);
-  const services = {database, mailQueue, fileStore: new FileStore(settings.FILES_DIR)};
+  const services = {
+    database,
+    databaseUrl: settings.DATABASE_URL,
+    mailQueue,
+    fileStore: new FileStore(settings.FILES_DIR),
+  };
   api.decorate('services', services);
   addRoutes(api);
 
@@ -59,7 +64,7 @@ export async function startServer(
     await migrateDatabase(database);
     const sendMail = createSmtpSender(settings, api.log);
     await mailQueue.start(database, async job => {
-      const message = await composeCodeMail(database, job.email, job.purpose);
+      const message = await composeMail(database, job);
       if (message) {
         await sendMail(message);
       }

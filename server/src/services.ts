@@ -5,6 +5,8 @@ import type {MailQueue} from './mail/mailQueue';
 /** The external resources that request handlers use. */
 export interface Services {
   database: Database;
+  /** For child processes, which open their own connections. */
+  databaseUrl: string;
   fileStore: FileStore;
   mailQueue: MailQueue;
 }

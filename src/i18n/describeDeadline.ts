@@ -3,6 +3,7 @@ import {
   type CalendarDate,
   type Deadline,
   type ProposedDates,
+  type WindowOverlap,
 } from '@keelmark/core';
 
 import {formatWindow} from '@utils/formatting';
@@ -34,4 +35,8 @@ export function describeNextDates(dates: ProposedDates): string {
   return dates.dueDate
     ? i18n.t('ship.due', {date: dates.dueDate})
     : i18n.t('enums.state.no_due_date');
+}
+
+export function describeOverlap({deadlines, start, end}: WindowOverlap): string {
+  return i18n.t('planning.timeline.overlapSummary', {count: deadlines.length, start, end});
 }

@@ -5,7 +5,7 @@ import {i18n} from './i18n';
 type Scope = Pick<Profile, 'role' | 'companyName' | 'flagCode'>;
 
 export function describeRole({role}: Scope): string {
-  return i18n.t(`enums.role.${role ?? 'none'}`);
+  return i18n.t(`enums.option.${role ?? 'no_role'}`);
 }
 
 /** The company or flag that a user acts for; null for the roles that have neither. */

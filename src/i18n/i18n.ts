@@ -14,10 +14,23 @@ import {enums} from './en/enums';
 import {fields} from './en/fields';
 import {files} from './en/files';
 import {fleet} from './en/fleet';
+import {planning} from './en/planning';
 import {settings} from './en/settings';
 import {ship} from './en/ship';
 
-const translation = {admin, attachments, auth, common, enums, fields, files, fleet, settings, ship};
+const translation = {
+  admin,
+  attachments,
+  auth,
+  common,
+  enums,
+  fields,
+  files,
+  fleet,
+  planning,
+  settings,
+  ship,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

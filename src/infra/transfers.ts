@@ -5,10 +5,11 @@ import {RequestError} from '@api/requestError';
 import {parseResponse, throwResponseError} from '@api/responses';
 
 import type {Account} from './account';
-import type {TransferRequest} from './device/files';
+import type {FileSystem, TransferRequest} from './device/files';
 
 /** An upload reports progress as the system buffers it, which can be well ahead of a slow link. */
 const UPLOAD_STALL_TIMEOUT_MS = 90_000;
+const HTML_HEADER_BYTES = 512;
 
 export interface TransferControls {
   signal?: AbortSignal;
@@ -58,7 +59,12 @@ interface Download extends TransferControls {
   apiPath: string;
   targetPath: string;
   /** A cut transfer or a captive portal's page can arrive with status 200, so content is checked. */
-  isIntact: (temporaryPath: string) => Promise<boolean>;
+  isIntact: (temporaryPath: string, etag: string | undefined) => Promise<boolean>;
+}
+
+async function isHtmlFile(files: FileSystem, path: string): Promise<boolean> {
+  const header = await files.readHeader(path, HTML_HEADER_BYTES);
+  return /<(!doctype html|html)/i.test(String.fromCharCode(...header));
 }
 
 /** Downloads to a temporary file, and moves it to `targetPath` only when it is intact. */
@@ -71,7 +77,7 @@ export async function downloadFile(
   await device.files.createDirectory(temporaryDirectory);
   try {
     await api.runAuthorized(async headers => {
-      const {status} = await superviseTransfer(
+      const {status, etag} = await superviseTransfer(
         account,
         {...controls, stallTimeoutMs: REQUEST_TIMEOUT_MS},
         supervision =>
@@ -89,10 +95,13 @@ export async function downloadFile(
           body: hasBody ? await device.files.readText(temporaryPath) : '',
         });
       }
+      if (!(await isIntact(temporaryPath, etag))) {
+        throw new RequestError(
+          (await isHtmlFile(device.files, temporaryPath)) ? 'offline' : 'internal',
+          `The download of ${apiPath} failed its integrity check`,
+        );
+      }
     });
-    if (!(await isIntact(temporaryPath))) {
-      throw new RequestError('internal', `The download of ${apiPath} failed its integrity check`);
-    }
     if (account.signal.aborted) {
       throw new RequestError('cancelled', `The session ended during the download of ${apiPath}`);
     }

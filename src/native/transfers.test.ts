@@ -23,6 +23,11 @@ describe('downloadFile', () => {
     expect(readFileSync(targetPath, 'utf8')).toBe('body');
   });
 
+  it.each(['etag', 'Etag'])('resolves the response header named %s', async name => {
+    handleRequest.mockReturnValue({status: 200, body: 'body', headers: {[name]: '"tag"'}});
+    expect((await transfers.downloadFile({...createRequest(), targetPath})).etag).toBe('"tag"');
+  });
+
   it('requests an uncompressed body with the given headers', async () => {
     handleRequest.mockReturnValue({status: 200, body: ''});
     await transfers.downloadFile({...createRequest(), targetPath});

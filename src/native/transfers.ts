@@ -48,7 +48,11 @@ export const transfers: FileTransfers = {
         .fetch('GET', url, {...headers, 'Accept-Encoding': 'identity'})
         .progress(receivedBytes => onProgress(receivedBytes)),
     );
-    return {status: response.info().status};
+    const info = response.info() as {status: number; headers: Record<string, string>};
+    // Header names keep the case in which the platform reports them.
+    const [, etag] =
+      Object.entries(info.headers).find(([name]) => name.toLowerCase() === 'etag') ?? [];
+    return {status: info.status, etag};
   },
 
   async uploadFile(request) {

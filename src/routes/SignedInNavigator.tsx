@@ -3,6 +3,7 @@ import {useHasRole} from '@domain/session/useCases/useProfile';
 import {useProfileSync} from '@domain/session/useCases/useProfileSync';
 import {useRefetchOnReconnect} from '@domain/session/useCases/useRefetchOnReconnect';
 import {useFleetSync} from '@domain/sync/useCases/useFleetSync';
+import {FleetForecastScreen} from '@screens/fleet/FleetForecastScreen/FleetForecastScreen';
 import {FleetRecommendationsScreen} from '@screens/fleet/FleetRecommendationsScreen/FleetRecommendationsScreen';
 import {ChangePasswordScreen} from '@screens/settings/ChangePasswordScreen/ChangePasswordScreen';
 import {AddAttachmentScreen} from '@screens/ship/AddAttachmentScreen/AddAttachmentScreen';
@@ -14,6 +15,9 @@ import {DocumentScreen} from '@screens/ship/DocumentScreen/DocumentScreen';
 import {EditAttachmentScreen} from '@screens/ship/EditAttachmentScreen/EditAttachmentScreen';
 import {PeriodicalSurveyScreen} from '@screens/ship/PeriodicalSurveyScreen/PeriodicalSurveyScreen';
 import {RecommendationScreen} from '@screens/ship/RecommendationScreen/RecommendationScreen';
+import {ShipForecastScreen} from '@screens/ship/ShipForecastScreen/ShipForecastScreen';
+import {StatusReportScreen} from '@screens/ship/StatusReportScreen/StatusReportScreen';
+import {VerifyCopyScreen} from '@screens/ship/VerifyCopyScreen/VerifyCopyScreen';
 import {VisitScreen} from '@screens/ship/VisitScreen/VisitScreen';
 
 import {adminScreens} from './adminScreens';
@@ -50,6 +54,10 @@ export function SignedInNavigator() {
         <Stack.Screen name="AddAttachment" component={AddAttachmentScreen} />
         <Stack.Screen name="Attachment" component={AttachmentScreen} />
         <Stack.Screen name="EditAttachment" component={EditAttachmentScreen} />
+        <Stack.Screen name="FleetForecast" component={FleetForecastScreen} />
+        <Stack.Screen name="ShipForecast" component={ShipForecastScreen} />
+        <Stack.Screen name="StatusReport" component={StatusReportScreen} />
+        <Stack.Screen name="VerifyCopy" component={VerifyCopyScreen} />
         {isStaff && adminScreens}
       </Stack.Navigator>
     </>

@@ -45,6 +45,7 @@ export const SIGNED_IN_LINKS: LinkingOptions<AllRoutes> = {
       Home: {screens: {Fleet: 'fleet', DueDates: 'due', Admin: 'admin', Settings: 'settings'}},
       ...ADMIN_LINKS,
       FleetRecommendations: 'recommendations',
+      FleetForecast: 'due/forecast',
       ChangePassword: 'settings/password',
       Ship: {
         path: 'ships/:shipId',
@@ -71,6 +72,9 @@ export const SIGNED_IN_LINKS: LinkingOptions<AllRoutes> = {
       Visit: 'ships/:shipId/history/:visitId',
       Checklist: 'ships/:shipId/checklists/:checklistId',
       Document: 'ships/:shipId/documents/:documentId',
+      ShipForecast: 'ships/:shipId/forecast',
+      StatusReport: 'ships/:shipId/status/report',
+      VerifyCopy: 'ships/:shipId/verify',
       AddAttachment: 'ships/:shipId/attachments/new',
       Attachment: 'ships/:shipId/attachments/:attachmentId',
       EditAttachment: 'ships/:shipId/attachments/:attachmentId/edit',

@@ -72,6 +72,7 @@ export type AdminRoutes = {
 export type SignedInRoutes = AdminRoutes & {
   Home: NavigatorScreenParams<HomeTabRoutes> | undefined;
   FleetRecommendations: undefined;
+  FleetForecast: undefined;
   ChangePassword: undefined;
   Ship: NavigatorScreenParams<ShipTabRoutes> & ShipTabProps;
   Certificate: {shipId: string; certificateId: string};
@@ -81,6 +82,9 @@ export type SignedInRoutes = AdminRoutes & {
   Visit: {shipId: string; visitId: string};
   Checklist: {shipId: string; checklistId: string};
   Document: {shipId: string; documentId: string};
+  ShipForecast: {shipId: string};
+  StatusReport: {shipId: string};
+  VerifyCopy: {shipId: string};
   AddAttachment: {shipId: string};
   Attachment: {shipId: string; attachmentId: string};
   EditAttachment: {shipId: string; attachmentId: string};

@@ -12,6 +12,8 @@ export const formatDate = createDateFormatter({day: 'numeric', month: 'short', y
 
 export const formatMonth = createDateFormatter({month: 'long', year: 'numeric'});
 
+export const formatShortMonth = createDateFormatter({month: 'short'});
+
 export function formatOptionalDate(date: CalendarDate | null): string | null {
   return date === null ? null : formatDate(date);
 }

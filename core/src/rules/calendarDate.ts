@@ -30,3 +30,8 @@ export function countDaysBetween(start: CalendarDate, end: CalendarDate): number
 export function findEarliestDate(dates: readonly (CalendarDate | null)[]): CalendarDate | null {
   return dates.filter(date => date !== null).sort()[0] ?? null;
 }
+
+/** Returns the calendar date of `instant` in UTC. */
+export function toUtcCalendarDate(instant: Date): CalendarDate {
+  return toCalendarDate(new UTCDateMini(instant));
+}

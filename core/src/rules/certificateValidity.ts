@@ -1,4 +1,5 @@
 import type {Certificate} from '../schemas/certificate';
+import type {ShipDocument} from '../schemas/document';
 import type {CalendarDate} from './calendarDate';
 import {getCertificateState} from './dueState';
 import {isEndorsementMissed} from './shipSummary';
@@ -22,4 +23,18 @@ export function getCertificateValidity(
     return 'out_of_date';
   }
   return isEndorsementMissed(certificate, today) ? 'unendorsed' : 'valid';
+}
+
+/** Finds the published document with this hash. Of several, the latest current one wins. */
+export function findMatchingDocument(
+  documents: readonly ShipDocument[],
+  sha256: string,
+): ShipDocument | undefined {
+  return documents
+    .filter(document => document.sha256 === sha256 && !document.draft)
+    .sort(
+      (left, right) =>
+        Number(left.superseded) - Number(right.superseded) ||
+        Date.parse(right.createdAt) - Date.parse(left.createdAt),
+    )[0];
 }

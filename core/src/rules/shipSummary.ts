@@ -1,7 +1,7 @@
 import type {Certificate} from '../schemas/certificate';
 import type {ClassStatus, DueState} from '../schemas/enums';
 import type {DateWindow, Deadline, FleetShip, ShipSummary} from '../schemas/fleet';
-import type {ShipRecords} from '../schemas/shipStatus';
+import type {ShipRecords, ShipStatus} from '../schemas/shipStatus';
 import {findEarliestDate, type CalendarDate} from './calendarDate';
 import {isCurrentCertificate, isOpenRecommendation, listDeadlines} from './deadlines';
 import {getDueState, getWorstState} from './dueState';
@@ -88,6 +88,13 @@ export function listShipAlerts(
     ['endorsement_missed', isPast(ship.endorsementDueDate, today)],
   ];
   return conditions.filter(([, isRaised]) => isRaised).map(([alert]) => alert);
+}
+
+export function listStatusAlerts(status: ShipStatus, today: CalendarDate): ShipAlert[] {
+  return listShipAlerts(
+    {...summarizeShip(status), classStatus: status.classRecord?.status ?? null},
+    today,
+  );
 }
 
 /** True when a port state control officer must look `ship` up again to read it from the server. */

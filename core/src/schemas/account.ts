@@ -12,6 +12,10 @@ export const profileSchema = z.object({
   flagCode: z.string().nullable(),
   reminderDays: z.int(),
   remindersOn: z.boolean(),
+  /** Mail when a visit to one of the user's ships is published. Owners and managers only. */
+  publishMailOn: z.boolean(),
+  /** A weekly mail of deadlines. Owners and managers only. */
+  weeklyMailOn: z.boolean(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 
@@ -47,7 +51,12 @@ export const changePasswordSchema = z.strictObject({
 });
 export type ChangePasswordInput = z.output<typeof changePasswordSchema>;
 
-export const reminderSettingsSchema = z
-  .strictObject({remindersOn: z.boolean(), reminderDays: createIntegerSchema(1, 365)})
+export const preferencesSchema = z
+  .strictObject({
+    remindersOn: z.boolean(),
+    reminderDays: createIntegerSchema(1, 365),
+    publishMailOn: z.boolean(),
+    weeklyMailOn: z.boolean(),
+  })
   .partial();
-export type ReminderSettingsInput = z.output<typeof reminderSettingsSchema>;
+export type PreferencesInput = z.output<typeof preferencesSchema>;

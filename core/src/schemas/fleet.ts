@@ -53,17 +53,28 @@ export type Deadline = z.infer<typeof deadlineSchema>;
 export const fleetDeadlineSchema = deadlineSchema.extend({shipId: z.guid(), shipName: z.string()});
 export type FleetDeadline = z.infer<typeof fleetDeadlineSchema>;
 
-export const fleetDeadlineQuerySchema = pageQuerySchema
-  .extend({
+/** One value, or several separated by commas. */
+function createListParameterSchema<Value>(valueSchema: z.ZodType<Value, string>) {
+  return z
+    .string('Separate several values with commas')
+    .transform(text => text.split(','))
+    .pipe(z.array(valueSchema))
+    .optional();
+}
+
+export const deadlineFilterSchema = z
+  .object({
     today: calendarDateSchema.optional(),
-    state: createEnumSchema(DUE_STATES).optional(),
-    shipId: idSchema.optional(),
+    state: createListParameterSchema(createEnumSchema(DUE_STATES)),
+    shipId: createListParameterSchema(idSchema),
     from: calendarDateSchema.optional(),
   })
   .refine(query => query.state === undefined || query.today !== undefined, {
     path: ['today'],
     error: 'Required when state is given',
   });
+
+export const fleetDeadlineQuerySchema = deadlineFilterSchema.safeExtend(pageQuerySchema.shape);
 export type FleetDeadlineQuery = z.output<typeof fleetDeadlineQuerySchema>;
 
 export const fleetRecommendationSchema = recommendationSchema.extend({shipName: z.string()});

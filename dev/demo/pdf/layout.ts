@@ -29,10 +29,6 @@ export const RULED_LAYOUT: CustomTableLayout = {
   paddingBottom: () => 2,
 };
 
-pdfmake.setFonts(FONTS);
-pdfmake.setUrlAccessPolicy(() => false);
-pdfmake.setLocalAccessPolicy(name => FONT_NAMES.includes(name));
-
 export function createLetterhead(): Content[] {
   const svg = `<svg viewBox="0 0 24 24" fill="none" stroke="${BLUE}" stroke-width="2"><circle cx="12" cy="12" r="7"/><path d="M1 12h22"/></svg>`;
   return [
@@ -68,6 +64,10 @@ export function renderPdf(options: {
   hasBorder?: boolean;
 }): Promise<Buffer> {
   const {title, content, hasBorder} = options;
+  // The library keeps these settings globally, and the server in this process sets its own.
+  pdfmake.setFonts(FONTS);
+  pdfmake.setUrlAccessPolicy(() => false);
+  pdfmake.setLocalAccessPolicy(name => FONT_NAMES.includes(name));
   return pdfmake
     .createPdf({
       info: {title},

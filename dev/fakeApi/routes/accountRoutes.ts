@@ -4,7 +4,7 @@ import {
   profileSchema,
   redeemCodeSchema,
   refreshSessionSchema,
-  reminderSettingsSchema,
+  preferencesSchema,
   requestCodeSchema,
   signInSchema,
   type Profile,
@@ -72,7 +72,7 @@ export const ACCOUNT_ROUTES = [
   defineRoute('GET /me', 'signed_in', ({caller}) => ({body: profileSchema.parse(caller)})),
 
   defineRoute('PATCH /me', 'signed_in', async ({caller, message}) => {
-    Object.assign(caller, reminderSettingsSchema.parse(await json(message)));
+    Object.assign(caller, preferencesSchema.parse(await json(message)));
     return {body: profileSchema.parse(caller)};
   }),
 ];

@@ -86,9 +86,12 @@ export const FLEET_ROUTES = [
       request.query,
     );
     const deadlines = listFleetDeadlines(request)
-      .filter(deadline => !shipId || deadline.shipId === shipId)
+      .filter(deadline => !shipId || shipId.includes(deadline.shipId))
       .filter(deadline => !from || deadline.dueDate >= from)
-      .filter(deadline => !state || !today || matchesDueState(deadline, state, today));
+      .filter(
+        deadline =>
+          !state || !today || state.some(dueState => matchesDueState(deadline, dueState, today)),
+      );
     return {body: getPage(sortRows(deadlines, compareAscending(getDeadlineKey)), pageQuery)};
   }),
 

@@ -46,6 +46,8 @@ export function buildUser(values: Values<UserRow, 'email' | 'role'>): UserRow {
     flagCode: null,
     reminderDays: 30,
     remindersOn: false,
+    publishMailOn: true,
+    weeklyMailOn: false,
     ...values,
   };
 }

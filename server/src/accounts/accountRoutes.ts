@@ -3,7 +3,7 @@ import {
   profileSchema,
   redeemCodeSchema,
   refreshSessionSchema,
-  reminderSettingsSchema,
+  preferencesSchema,
   requestCodeSchema,
   sessionSchema,
   signInSchema,
@@ -81,7 +81,7 @@ export function addAccountRoutes(api: Api): void {
     config: {access: 'signed_in'},
     schema: {
       summary: "Change the caller's reminder settings",
-      body: reminderSettingsSchema,
+      body: preferencesSchema,
       response: {200: profileSchema},
     },
     async handler({caller, body}) {

@@ -4,7 +4,7 @@ import {
   type UpdateCertificateInput,
 } from '@keelmark/core';
 
-import {matchesFilters} from '../database/expressions';
+import {isAnyOf, matchesFilters} from '../database/expressions';
 import {assertNoFieldErrors, createFieldError} from '../http/apiError';
 import type {StoredRecord} from '../records/entities';
 import {findRecords} from '../records/recordQueries';
@@ -33,29 +33,43 @@ async function assertNoReplacementCycle(
   }
 }
 
+/** Moves the surveys of each certificate that `certificates` replace to its latest renewal. */
+export async function moveSurveysToRenewals(
+  writer: RecordWriter,
+  certificates: readonly StoredCertificate[],
+): Promise<void> {
+  const renewals = certificates.filter(({replacesId, draft}) => replacesId !== null && !draft);
+  const renewalIds = new Map(renewals.map(({id, replacesId}) => [replacesId, id]));
+  function findLatestId(certificateId: string | null): string | null {
+    const renewalId = renewalIds.get(certificateId);
+    return renewalId ? findLatestId(renewalId) : certificateId;
+  }
+
+  const shipIds = renewals.map(({shipId}) => shipId);
+  const surveys = await findRecords(
+    writer.transaction,
+    'periodical_survey',
+    isAnyOf('shipId', shipIds),
+  );
+  await writer.updateRecords(
+    'periodical_survey',
+    surveys.map(record => ({record, values: {certificateId: findLatestId(record.certificateId)}})),
+  );
+}
+
 /** Validates `replacesId` and, unless `certificate` is a draft, takes over the old one's surveys. */
 async function applyReplacement(
   writer: RecordWriter,
   certificate: StoredCertificate,
 ): Promise<void> {
-  const {id, shipId, replacesId, draft, visitId} = certificate;
+  const {replacesId, draft, visitId} = certificate;
   await assertVisibleTarget(writer.transaction, {
     field: 'replacesId',
     entity: 'certificate',
     targetId: replacesId,
     draftVisitId: draft ? visitId : null,
   });
-  if (replacesId !== null && !draft) {
-    const surveys = await findRecords(
-      writer.transaction,
-      'periodical_survey',
-      matchesFilters({shipId, certificateId: replacesId}),
-    );
-    await writer.updateRecords(
-      'periodical_survey',
-      surveys.map(record => ({record, values: {certificateId: id}})),
-    );
-  }
+  await moveSurveysToRenewals(writer, [certificate]);
 }
 
 export async function createCertificate(

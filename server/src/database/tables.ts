@@ -64,7 +64,10 @@ export type CodePurpose = 'invitation' | 'password_reset';
 
 export interface Tables extends Views {
   companies: BaseTable<'company_view', 'shipId'>;
-  users: BaseTable<'user_view', 'shipId' | 'companyName'> & {passwordHash: string | null};
+  users: BaseTable<'user_view', 'shipId' | 'companyName'> & {
+    passwordHash: string | null;
+    weeklyMailWeek: string | null;
+  };
   grants: BaseTable<'grant_view', 'shipName' | 'userEmail' | 'companyName' | 'granteeCompanyId'>;
   ships: BaseTable<'ship_view', 'shipId' | 'ownerCompanyName' | 'managerCompanyName'>;
   class_records: BaseTable<'class_record_view', 'shipId' | 'statusChanges'>;
@@ -108,6 +111,15 @@ export interface Tables extends Views {
   inspections: {userId: string; shipId: string; lookedUpAt: string; expiresAt: string};
   lookup_log: LogTable<LookupEntry>;
   audit_log: LogTable<AuditEntry>;
+
+  import_baselines: {
+    entity: AuditEntry['entity'];
+    shipId: string;
+    recordId: string;
+    naturalKey: string;
+    fields: Record<string, string | number | boolean | null>;
+  };
+  import_progress: {id: string; processedRowCount: number; rowCount: number};
 
   deadlines: FleetDeadline;
   fleet_ships: Omit<FleetShip, 'inspection' | 'revision'> & {revision: string};

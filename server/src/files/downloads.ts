@@ -22,7 +22,11 @@ export function describeFileResponse(mimes: readonly FileMime[]): unknown {
   return {200: {content: Object.fromEntries(mimes.map(mime => [mime, {schema: z.file()}]))}};
 }
 
-function setDownloadHeaders(reply: FastifyReply, title: string, mime: FileMime): FastifyReply {
+export function setDownloadHeaders(
+  reply: FastifyReply,
+  title: string,
+  mime: FileMime,
+): FastifyReply {
   return reply
     .type(mime.startsWith('text/') ? `${mime}; charset=utf-8` : mime)
     .header('content-disposition', contentDisposition(createFileName(title, mime)));

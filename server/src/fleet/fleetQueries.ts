@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   DUE_SOON_DAYS,
+  DUE_STATES,
   normalizeImoNumber,
   type DueState,
   type FleetDeadline,
@@ -15,7 +16,7 @@ import {sql, type SqlBool} from 'kysely';
 
 import {canReadShip, type Reader} from '../access/access';
 import type {Database} from '../database/connection';
-import {addToNow, containsText, matchesFilters} from '../database/expressions';
+import {addToNow, containsText, isAnyOf} from '../database/expressions';
 import {fetchPage, type SortOrder} from '../database/pagination';
 
 /** How long a ship stays among an officer's recent inspections. */
@@ -100,19 +101,22 @@ export function listFleet(
 }
 
 /** The SQL form of `matchesDueState`, for filtering before pagination. A test holds the two equal. */
-function hasDueState(state: DueState | undefined, today: string | undefined) {
-  if (state === undefined || today === undefined) {
+function hasDueState(states: DueState[] | undefined, today: string | undefined) {
+  if (states === undefined || today === undefined) {
     return sql<SqlBool>`true`;
   }
   const isInWindow = sql`coalesce(${today} between "windowStart" and "windowEnd", false)`;
   const isValid = sql`coalesce("certificateStatus", 'valid') = 'valid'`;
   const dueSoonEnd = addCalendarDays(today, DUE_SOON_DAYS);
-  return {
+  const conditions = {
     overdue: sql<SqlBool>`"dueDate" < ${today}`,
     in_window: sql<SqlBool>`"dueDate" >= ${today} and ${isInWindow}`,
     due_soon: sql<SqlBool>`"dueDate" between ${today} and ${dueSoonEnd} and not ${isInWindow}`,
     ok: sql<SqlBool>`"dueDate" > ${dueSoonEnd} and not ${isInWindow} and ${isValid}`,
-  }[state];
+  };
+  // Listed in a fixed order, which keeps the number of prepared statements bounded.
+  const chosen = DUE_STATES.filter(state => states.includes(state)).map(state => conditions[state]);
+  return sql<SqlBool>`(${sql.join(chosen, sql` or `)})`;
 }
 
 export function listFleetDeadlines(
@@ -125,7 +129,7 @@ export function listFleetDeadlines(
     .selectFrom('deadlines')
     .selectAll()
     .where(canReadShip(reader, 'deadlines.shipId'))
-    .where(matchesFilters({shipId}))
+    .$if(shipId !== undefined, filtered => filtered.where(isAnyOf('shipId', shipId ?? [])))
     .where(hasDueState(state, today));
   return fetchPage(from ? deadlines.where('dueDate', '>=', from) : deadlines, BY_DUE_DATE, query);
 }

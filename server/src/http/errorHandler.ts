@@ -19,7 +19,7 @@ function translateZodError({issues}: z.ZodError): ApiError {
   return createFieldError(Object.fromEntries(entries.slice(0, MAX_REPORTED_FIELDS).reverse()));
 }
 
-function translateError(error: FastifyError): ApiError {
+export function translateError(error: FastifyError): ApiError {
   if (error instanceof ApiError) {
     return error;
   }

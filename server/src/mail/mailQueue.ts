@@ -10,11 +10,10 @@ import type {CodePurpose} from '../database/tables';
  * A job names what to send, and its message is composed at delivery. So the queue stores no code,
  * and access is checked when the mail leaves.
  */
-export interface MailJob {
-  kind: 'code';
-  purpose: CodePurpose;
-  email: string;
-}
+export type MailJob =
+  | {kind: 'code'; purpose: CodePurpose; email: string}
+  | {kind: 'visit_published'; userId: string; visitId: string}
+  | {kind: 'weekly_deadlines'; userId: string};
 
 const QUEUE_NAME = 'mail';
 const RETRY_DELAY_SECONDS = 10;
@@ -69,7 +68,8 @@ export class MailQueue {
   /** Adds `jobs` through `database`; in a transaction, they exist only if it commits. */
   async enqueue(database: Database, jobs: readonly MailJob[]): Promise<void> {
     await this.boss.insert(
-      jobs.map(data => ({name: QUEUE_NAME, data})),
+      // Someone is waiting for a code, so it goes ahead of any backlog of notices.
+      jobs.map(data => ({name: QUEUE_NAME, data, priority: data.kind === 'code' ? 1 : 0})),
       {db: {executeSql: (text, values) => database.executeQuery(CompiledQuery.raw(text, values))}},
     );
   }

@@ -1,7 +1,6 @@
 import {hash} from 'node:crypto';
 import {
   planVisitChanges,
-  shipStatusSchema,
   visitSchema,
   type PublishPreview,
   type ReleasedDraft,
@@ -12,7 +11,7 @@ import type {Reader} from '../access/access';
 import type {Database} from '../database/connection';
 import {matchesFilters} from '../database/expressions';
 import {findRecords} from '../records/recordQueries';
-import {fetchShipStatusJson} from '../ships/shipQueries';
+import {fetchShipStatus} from '../ships/shipQueries';
 import {assertVisibleTarget} from '../visits/draftRules';
 import {assertVisibleOperationTargets} from '../visits/operationService';
 import {loadVisitContent, type StoredVisit} from '../visits/visitService';
@@ -87,9 +86,7 @@ export async function buildPreview(
   staff: Reader,
   visit: StoredVisit,
 ): Promise<PublishPreview> {
-  const status = shipStatusSchema.parse(
-    JSON.parse(await fetchShipStatusJson(database, staff, visit.shipId)),
-  );
+  const status = await fetchShipStatus(database, staff, visit.shipId);
   const content = await loadVisitContent(database, visit);
   await assertVisibleTargets(database, content);
 

@@ -6,6 +6,7 @@ import {
 } from '@keelmark/core';
 
 import {idParamsSchema, STAFF_ONLY, type Api} from '../http/routeTypes';
+import {queueVisitMails} from '../mail/visitMail';
 import {getRecord} from '../records/recordQueries';
 import {changeRecord} from '../records/recordRoutes';
 import {buildPreview} from './preview';
@@ -37,9 +38,18 @@ export function addPublishingRoutes(api: Api): void {
       response: {200: visitSchema},
     },
     handler: request =>
-      changeRecord(request, 'visit', request.params.id, (writer, visit) =>
-        publishVisit(writer, request.caller, visit, request.body?.fingerprint),
-      ),
+      changeRecord(request, 'visit', request.params.id, async (writer, visit) => {
+        const published = await publishVisit(
+          writer,
+          request.caller,
+          visit,
+          request.body?.fingerprint,
+        );
+        if (!visit.published) {
+          await queueVisitMails(writer.transaction, api.services.mailQueue, visit);
+        }
+        return published;
+      }),
   });
 
   api.post('/surveys/:id/unpublish', {

@@ -1,5 +1,4 @@
-import {addCalendarDays, groupBy, type RecordChange} from '@keelmark/core';
-import {sql} from 'kysely';
+import {groupBy, type RecordChange} from '@keelmark/core';
 
 import type {Reader} from '../access/access';
 import {isAnyOf} from '../database/expressions';
@@ -8,6 +7,7 @@ import {findRecords} from '../records/recordQueries';
 import type {RecordWriter} from '../records/recordWriter';
 import type {StoredVisit} from '../visits/visitService';
 import {buildPreview} from './preview';
+import {readPublishingClock} from './publishingClock';
 import {findUnpublishBlocker} from './unpublishBlockers';
 
 /** Sets every changed record to its values `before` or `after` the visit. */
@@ -40,12 +40,8 @@ export async function publishVisit(
   if (visit.published) {
     return visit;
   }
-  // Read from the database under the ship's lock, so that `publishedAt` orders a ship's visits.
-  const {today, now} = await writer.transaction
-    .selectNoFrom([sql<string>`current_date`.as('today'), sql<string>`clock_timestamp()`.as('now')])
-    .executeTakeFirstOrThrow();
-  // One day of tolerance covers ports that are ahead of UTC.
-  if (visit.date > addCalendarDays(today, 1)) {
+  const {now, latestVisitDate} = await readPublishingClock(writer.transaction);
+  if (visit.date > latestVisitDate) {
     throw new ApiError('conflict', 'A survey dated in the future cannot be published');
   }
 

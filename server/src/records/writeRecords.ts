@@ -8,6 +8,12 @@ interface WriteScope {
   shipIds: readonly string[];
 }
 
+/** Rebuilds the ships changed so far. A long write may call it after each batch of ships. */
+export async function rebuildChangedShips(writer: RecordWriter): Promise<void> {
+  await rebuildReadModel(writer.transaction, [...writer.changedShipIds]);
+  writer.changedShipIds.clear();
+}
+
 /**
  * The one write path. In a single transaction it locks the ships, runs `change`, logs what changed,
  * and rebuilds the read model and revision of every ship that changed for non-staff users.
@@ -21,7 +27,7 @@ export async function writeRecords<Result>(
     const writer = new RecordWriter(transaction, actorId);
     await writer.lockRecords('ship', shipIds);
     const changeResult = await change(writer);
-    await rebuildReadModel(transaction, [...writer.changedShipIds]);
+    await rebuildChangedShips(writer);
     return {result: changeResult, orphanedFileKeys: writer.orphanedFileKeys};
   });
 

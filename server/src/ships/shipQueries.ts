@@ -9,6 +9,7 @@ import {
   recommendationSchema,
   shipSchema,
   visitSchema,
+  type ShipStatus,
 } from '@keelmark/core';
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {z} from 'zod';
@@ -124,4 +125,12 @@ export function fetchShipStatusJson(
     recommendations: selectList(reader, SHIP_LISTS.recommendations),
     revision: sql`fleet_ships.revision`,
   });
+}
+
+export async function fetchShipStatus(
+  database: Database,
+  reader: Reader,
+  shipId: string,
+): Promise<ShipStatus> {
+  return JSON.parse(await fetchShipStatusJson(database, reader, shipId)) as ShipStatus;
 }

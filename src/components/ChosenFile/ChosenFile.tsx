@@ -10,8 +10,7 @@ export function ChosenFile({file}: {file: {name: string | null; sizeBytes: numbe
   return (
     <Card paddingVertical="xs">
       <ListRow
-        icon="file-check"
-        tone="green"
+        icon="file"
         title={file.name ?? t('attachments.unnamedFile')}
         subtitle={formatFileSize(file.sizeBytes)}
       />

@@ -41,7 +41,7 @@ export function RecommendationCard({recommendation, onPress}: RecommendationCard
   return (
     <RecordCard
       badge={<RecommendationBadges recommendation={recommendation} />}
-      reference={shipName ? number : t(`enums.recommendationKind.${kind}`)}
+      reference={shipName ? number : t(`enums.option.${kind}`)}
       title={shipName ?? number}
       description={text}
       keyDate={dueDate ? t('ship.due', {date: dueDate}) : t('enums.state.no_due_date')}

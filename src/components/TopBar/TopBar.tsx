@@ -15,7 +15,7 @@ export interface TopBarProps {
   title: string;
   subtitle?: string;
   /** A solid background; the default is the card colour. */
-  tone?: 'blue' | 'green';
+  tone?: 'blue' | 'green' | 'amber';
   /** The first screen of a tab has no back button. */
   isRoot?: boolean;
   leading?: ReactNode;

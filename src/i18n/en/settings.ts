@@ -26,6 +26,11 @@ export const settings = {
     dueFrom: '{{count, number}} items coming due, the first on {{date, day}}',
     more: 'and {{count, number}} more',
   },
+  mail: {
+    title: 'E-mail',
+    publishMailOn: {title: 'Published surveys', hint: 'When a survey of your ship is published'},
+    weeklyMailOn: {title: 'Weekly due dates', hint: 'What needs attention, each Monday'},
+  },
   device: 'This device',
   dateFormat: 'Date format',
   dateFormatValue: '{{today, day}} · from your device ({{locale}})',

@@ -51,7 +51,7 @@ export interface UploadRequest extends TransferRequest {
 /** Both methods resolve for every HTTP status and reject on a network failure. */
 export interface FileTransfers {
   /** Writes the response body to `targetPath`, even an error body or a truncated one. */
-  downloadFile(request: DownloadRequest): Promise<{status: number}>;
+  downloadFile(request: DownloadRequest): Promise<{status: number; etag: string | undefined}>;
   /** Sends a multipart POST. */
   uploadFile(request: UploadRequest): Promise<{status: number; body: string}>;
 }

@@ -74,7 +74,10 @@ function createTask(reply: Reply, targetPath?: string) {
           fs.writeFileSync(targetPath, reply.body);
         }
         reportProgress?.(reply.body.length, reply.body.length);
-        resolve({info: () => ({status: reply.status}), text: () => reply.body});
+        resolve({
+          info: () => ({status: reply.status, headers: reply.headers ?? {}}),
+          text: () => reply.body,
+        });
       }
     });
   });

@@ -19,6 +19,10 @@ create table users (
   "invitationPending" boolean not null default true,
   "reminderDays" integer not null default 30 check ("reminderDays" between 1 and 365),
   "remindersOn" boolean not null default false,
+  "publishMailOn" boolean not null default true,
+  "weeklyMailOn" boolean not null default false,
+  -- The Monday of the last week for which the weekly list was queued.
+  "weeklyMailWeek" date,
   check (("companyId" is not null) = coalesce(role in ('owner', 'manager'), false)),
   check (("flagCode" is not null) = coalesce(role = 'flag', false))
 );

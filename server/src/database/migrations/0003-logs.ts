@@ -39,6 +39,23 @@ create index on audit_log ("userId", id);
 create index on audit_log ("shipId", id);
 create index on audit_log ("entityId");
 
+-- What imports last wrote to a record. "recordId" has no foreign key, so that an import can tell
+-- a deleted record from a new one.
+create table import_baselines (
+  entity text collate "C" not null,
+  "shipId" uuid not null,
+  "recordId" uuid not null,
+  "naturalKey" text not null,
+  fields json not null,
+  primary key (entity, "shipId", "recordId")
+);
+
+create unlogged table import_progress (
+  id uuid primary key,
+  "processedRowCount" integer not null,
+  "rowCount" integer not null
+);
+
 create function reject_log_change() returns trigger language plpgsql as $$
 begin
   raise exception '% is append-only; % is not allowed', tg_table_name, tg_op;

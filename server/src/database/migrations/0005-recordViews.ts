@@ -9,6 +9,7 @@ select c.*, null::uuid as "shipId", false as draft, c.name as label from compani
 create view user_view as
 select u.id, u.version, u.email, u.role, u."companyId", c.name as "companyName", u."flagCode",
   u.active, u."invitationPending", u."reminderDays", u."remindersOn",
+  u."publishMailOn", u."weeklyMailOn",
   null::uuid as "shipId", false as draft, u.email as label
 from users u left join companies c on c.id = u."companyId";
 

@@ -1,21 +1,29 @@
 import {getDeadlineKey, type FleetDeadline} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
+import {Box} from '@components/Box/Box';
+import {Button} from '@components/Button/Button';
 import {DeadlineBadge, DeadlineCard} from '@components/DeadlineCard/DeadlineCard';
 import type {EmptyStateProps} from '@components/EmptyState/EmptyState';
 import {Notice} from '@components/Notice/Notice';
 import {ResourceTable, type TableColumn} from '@components/Resource/ResourceTable';
+import {Row} from '@components/Row/Row';
 import {Screen} from '@components/Screen/Screen';
+import {useDeadlineView} from '@components/Timeline/useDeadlineView';
 import {describeDaysLeft, describeDeadline} from '@i18n/describeDeadline';
 import {LAYOUT} from '@theme/theme';
 import {formatDate, formatMonth, formatWindow} from '@utils/formatting';
 
+import {ExportSheet} from './ExportSheet';
 import {FilterSheet} from './FilterSheet';
+import {FleetTimeline} from './FleetTimeline';
 import {useDueDatesScreen} from './useDueDatesScreen';
 
 export function DueDatesScreen() {
   const {t} = useTranslation();
-  const {resource, today, deadlines, filterLabels, filterSheet, ...screen} = useDueDatesScreen();
+  const {resource, today, deadlines, filterLabels, filterSheet, exportSheet, ...screen} =
+    useDueDatesScreen();
+  const {isTimeline, viewSwitch} = useDeadlineView();
   const isFiltered = filterLabels.length > 0;
 
   const columns: TableColumn<FleetDeadline>[] = [
@@ -42,6 +50,29 @@ export function DueDatesScreen() {
       }
     : {icon: 'calendar-blank', title: t('fleet.due.empty'), message: t('fleet.due.emptyHint')};
 
+  const tools = deadlines.length > 0 && (
+    <Row flexWrap="wrap">
+      <Box flexGrow={1}>
+        <Button
+          variant="outline"
+          isCompact
+          icon="calendar-search"
+          label={t('planning.forecast.title')}
+          onPress={screen.openForecast}
+        />
+      </Box>
+      <Box flexGrow={1}>
+        <Button
+          variant="outline"
+          isCompact
+          icon="export-variant"
+          label={t('planning.export.title')}
+          onPress={exportSheet.open}
+        />
+      </Box>
+    </Row>
+  );
+
   return (
     <Screen
       isRoot
@@ -49,6 +80,7 @@ export function DueDatesScreen() {
       subtitle={resource.data && t('fleet.due.itemCount', {count: deadlines.length})}
       resource={resource}
       maxWidth={LAYOUT.tableWidth}
+      toolbar={viewSwitch}
       actions={[{icon: 'filter', label: t('fleet.due.filter'), onPress: filterSheet.open}]}
     >
       {isFiltered && (
@@ -60,22 +92,39 @@ export function DueDatesScreen() {
           action={{label: t('common.clear'), onPress: screen.clearFilter}}
         />
       )}
-      <ResourceTable
-        resource={resource}
-        items={deadlines}
-        columns={columns}
-        empty={empty}
-        getKey={getDeadlineKey}
-        getGroupLabel={({dueDate}) => formatMonth(dueDate)}
-        onPressRow={screen.openDeadline}
-        renderItem={deadline => (
-          <DeadlineCard
-            deadline={deadline}
-            today={today}
-            onPress={() => screen.openDeadline(deadline)}
-          />
-        )}
-      />
+      {isTimeline ? (
+        <FleetTimeline
+          resource={resource}
+          deadlines={deadlines}
+          empty={empty}
+          onOpen={screen.openDeadline}
+        />
+      ) : (
+        <ResourceTable
+          header={tools}
+          resource={resource}
+          items={deadlines}
+          columns={columns}
+          empty={empty}
+          getKey={getDeadlineKey}
+          getGroupLabel={({dueDate}) => formatMonth(dueDate)}
+          onPressRow={screen.openDeadline}
+          renderItem={deadline => (
+            <DeadlineCard
+              deadline={deadline}
+              today={today}
+              onPress={() => screen.openDeadline(deadline)}
+            />
+          )}
+        />
+      )}
+      {exportSheet.isOpen && (
+        <ExportSheet
+          filter={screen.filter}
+          itemCount={deadlines.length}
+          onClose={exportSheet.close}
+        />
+      )}
       {filterSheet.isOpen && (
         <FilterSheet
           initialFilter={screen.filter}

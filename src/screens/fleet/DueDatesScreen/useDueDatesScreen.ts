@@ -1,5 +1,5 @@
 import type {FleetDeadline} from '@keelmark/core';
-import {useLinkTo} from '@react-navigation/native';
+import {useLinkTo, useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -20,6 +20,7 @@ import {filterDeadlines} from './deadlineFilter';
 export function useDueDatesScreen() {
   const {t} = useTranslation();
   const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const today = useToday();
   const resource = useFleetDeadlines();
   const ships = useFleet().data ?? [];
@@ -37,6 +38,8 @@ export function useDueDatesScreen() {
     deadlines,
     filter,
     filterSheet,
+    exportSheet: useDisclosure(),
+    openForecast: () => navigation.navigate('FleetForecast'),
     filterLabels: [
       ...filter.states.map(state => t(`enums.state.${state}`)),
       ...filter.shipIds.map(shipId => ships.find(({id}) => id === shipId)?.name ?? t('ship.title')),

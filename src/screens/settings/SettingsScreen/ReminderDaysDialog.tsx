@@ -1,4 +1,4 @@
-import {reminderSettingsSchema} from '@keelmark/core';
+import {preferencesSchema} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
@@ -10,10 +10,7 @@ import {useSavePreferences} from '@domain/session/useCases/useSavePreferences';
 import {useSchemaForm} from '@hooks/useSchemaForm';
 
 const formSchema = z.object({
-  reminderDays: z
-    .string()
-    .transform(Number)
-    .pipe(reminderSettingsSchema.shape.reminderDays.unwrap()),
+  reminderDays: z.string().transform(Number).pipe(preferencesSchema.shape.reminderDays.unwrap()),
 });
 
 export function ReminderDaysDialog({onClose}: {onClose: () => void}) {

@@ -1,3 +1,4 @@
+import {COMPANY_ROLES} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
 import {Card} from '@components/Card/Card';
@@ -7,12 +8,20 @@ import {RowGroup} from '@components/ListRow/RowGroup';
 import {Notice} from '@components/Notice/Notice';
 import {SectionLabel} from '@components/SectionLabel/SectionLabel';
 import {SwitchRow} from '@components/SwitchRow/SwitchRow';
+import {useHasRole} from '@domain/session/useCases/useProfile';
 
 import {ReminderDaysDialog} from './ReminderDaysDialog';
 import {useReminderSettings} from './useReminderSettings';
 
+const MAIL_PREFERENCES = [
+  {name: 'publishMailOn', icon: 'email-check'},
+  {name: 'weeklyMailOn', icon: 'email-newsletter'},
+] as const;
+
+/** How the user is told about due dates and surveys: by notification and by e-mail. */
 export function ReminderSettings() {
   const {t} = useTranslation();
+  const isCompanyUser = useHasRole(COMPANY_ROLES);
   const {
     preferences,
     changePreferences,
@@ -51,6 +60,27 @@ export function ReminderSettings() {
           <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />
         )}
       </Card>
+
+      {isCompanyUser && (
+        <>
+          <SectionLabel>{t('settings.mail.title')}</SectionLabel>
+          <Card>
+            <RowGroup>
+              {MAIL_PREFERENCES.map(({name, icon}) => (
+                <SwitchRow
+                  key={name}
+                  icon={icon}
+                  title={t(`settings.mail.${name}.title`)}
+                  subtitle={t(`settings.mail.${name}.hint`)}
+                  value={preferences[name]}
+                  isDisabled={isOffline}
+                  onChange={value => changePreferences({[name]: value})}
+                />
+              ))}
+            </RowGroup>
+          </Card>
+        </>
+      )}
 
       {daysDialog.isOpen && <ReminderDaysDialog onClose={daysDialog.close} />}
       {permissionDialog.isOpen && (

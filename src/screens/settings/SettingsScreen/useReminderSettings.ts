@@ -1,4 +1,4 @@
-import type {ReminderSettingsInput} from '@keelmark/core';
+import type {PreferencesInput} from '@keelmark/core';
 import {useMutation} from '@tanstack/react-query';
 
 import {useNotificationPermission} from '@domain/reminders/useCases/useNotificationPermission';
@@ -21,7 +21,7 @@ export function useReminderSettings() {
   const permissionDialog = useDisclosure();
 
   const saving = useMutation({
-    async mutationFn(input: ReminderSettingsInput) {
+    async mutationFn(input: PreferencesInput) {
       if (input.remindersOn && !(await requestPermission())) {
         permissionDialog.open();
         return;

@@ -72,7 +72,7 @@ export function AttachmentCard({
       <Divider />
       <Row gap="none">
         <Row flex={1} flexWrap="wrap" columnGap="md" rowGap="none">
-          <Fact icon="tag" text={t(`enums.attachmentCategory.${category}`)} />
+          <Fact icon="tag" text={t(`enums.option.${category}`)} />
           <SavedMark documentId={id} />
         </Row>
         <IconButton

@@ -42,24 +42,21 @@ export function CertificateSummary({certificate}: {certificate: Certificate}) {
         <SavedMark documentId={documentId} />
       </HeroCard>
       <InfoCard icon="information" title={t('ship.details')}>
-        <InfoRow
-          label={t('ship.fields.kind')}
-          value={t(`enums.certificateKind.${certificate.kind}`)}
-        />
+        <InfoRow label={t('fields.kind')} value={t(`enums.option.${certificate.kind}`)} />
         <InfoRow
           label={t('ship.certificates.recordedStatus')}
-          value={t(`enums.certificateStatus.${certificate.status}`)}
+          value={t(`enums.option.${certificate.status}`)}
         />
-        <InfoRow label={t('ship.fields.issueDate')} value={formatDate(certificate.issueDate)} />
+        <InfoRow label={t('fields.issueDate')} value={formatDate(certificate.issueDate)} />
         <InfoRow
-          label={t('ship.fields.expiryDate')}
+          label={t('fields.expiryDate')}
           value={formatOptionalDate(expiryDate) ?? t('enums.state.no_expiry')}
         />
         <InfoRow
-          label={t('ship.fields.lastEndorsedDate')}
+          label={t('fields.lastEndorsedDate')}
           value={formatOptionalDate(certificate.lastEndorsedDate)}
         />
-        <InfoRow label={t('ship.fields.window')} value={formatWindow(certificate)} />
+        <InfoRow label={t('fields.window')} value={formatWindow(certificate)} />
       </InfoCard>
     </>
   );

@@ -22,7 +22,7 @@ export function CertificateCard({certificate}: {certificate: Certificate}) {
   return (
     <RecordCard
       badge={<CertificateBadge certificate={certificate} />}
-      reference={t(`enums.certificateKind.${kind}`)}
+      reference={t(`enums.option.${kind}`)}
       title={title}
       keyDate={expiryDate && t('ship.expires', {date: expiryDate})}
       keyDateNote={isCurrent && expiryDate ? describeDaysLeft(expiryDate, today) : null}

@@ -29,7 +29,7 @@ export function AnswerRow({item: {question, answer, remark}}: {item: ChecklistIt
       <Box alignItems="center" minWidth={32}>
         <Icon name={icon} size={24} color={tone} />
         <Text variant="smallMedium" color={tone}>
-          {t(`enums.answer.${answer}`)}
+          {t(`enums.option.${answer}`)}
         </Text>
       </Box>
       <Box flex={1} gap="xxs">

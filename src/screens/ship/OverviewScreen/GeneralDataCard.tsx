@@ -10,23 +10,23 @@ export function GeneralDataCard({ship}: {ship: Ship}) {
   const {flagCode, grossTonnage, deadweight} = ship;
   return (
     <InfoCard icon="information" title={t('ship.overview.generalData')}>
-      <InfoRow label={t('ship.fields.imoNumber')} value={ship.imoNumber} />
-      <InfoRow label={t('ship.fields.callSign')} value={ship.callSign} />
-      <InfoRow label={t('ship.fields.flagCode')} value={flagCode && getFlagName(flagCode)} />
-      <InfoRow label={t('ship.fields.portOfRegistry')} value={ship.portOfRegistry} />
-      <InfoRow label={t('ship.fields.shipType')} value={ship.shipType} />
+      <InfoRow label={t('fields.imoNumber')} value={ship.imoNumber} />
+      <InfoRow label={t('fields.callSign')} value={ship.callSign} />
+      <InfoRow label={t('fields.flagCode')} value={flagCode && getFlagName(flagCode)} />
+      <InfoRow label={t('fields.portOfRegistry')} value={ship.portOfRegistry} />
+      <InfoRow label={t('fields.shipType')} value={ship.shipType} />
       <InfoRow
-        label={t('ship.fields.grossTonnage')}
+        label={t('fields.grossTonnage')}
         value={grossTonnage && formatNumber(grossTonnage)}
       />
       <InfoRow
-        label={t('ship.fields.deadweight')}
+        label={t('fields.deadweight')}
         value={deadweight && t('ship.tonnes', {value: deadweight})}
       />
-      <InfoRow label={t('ship.fields.buildYear')} value={ship.buildYear} />
-      <InfoRow label={t('ship.fields.yard')} value={ship.yard} />
-      <InfoRow label={t('ship.fields.ownerCompanyName')} value={ship.ownerCompanyName} />
-      <InfoRow label={t('ship.fields.managerCompanyName')} value={ship.managerCompanyName} />
+      <InfoRow label={t('fields.buildYear')} value={ship.buildYear} />
+      <InfoRow label={t('fields.yard')} value={ship.yard} />
+      <InfoRow label={t('fields.ownerCompanyName')} value={ship.ownerCompanyName} />
+      <InfoRow label={t('fields.managerCompanyName')} value={ship.managerCompanyName} />
     </InfoCard>
   );
 }

@@ -2,12 +2,14 @@ import {useTranslation} from 'react-i18next';
 
 import {ResourceView} from '@components/Resource/ResourceView';
 import {StateBadge} from '@components/StateBadge/StateBadge';
+import {useHasRole} from '@domain/session/useCases/useProfile';
 import type {ShipTabProps} from '@routes/routeTypes';
 import {joinFacts} from '@utils/formatting';
 
 import {ClassCard} from '../shared/ClassCard';
 import {HeroCard} from '../shared/HeroCard';
 import {ShipScreen} from '../shared/ShipScreen';
+import {useShipNavigation} from '../shared/useShipNavigation';
 import {GeneralDataCard} from './GeneralDataCard';
 import {SaveShipCard} from './SaveShipCard';
 import {SectionTiles} from './SectionTiles';
@@ -16,8 +18,17 @@ import {useOverviewScreen} from './useOverviewScreen';
 export function OverviewScreen({shipId}: ShipTabProps) {
   const {t} = useTranslation();
   const resource = useOverviewScreen(shipId);
+  const {openConsole} = useShipNavigation(shipId);
+  const isStaff = useHasRole(['staff']);
   return (
-    <ShipScreen shipId={shipId} title={t('ship.openOverview')} resource={resource}>
+    <ShipScreen
+      shipId={shipId}
+      title={t('ship.openOverview')}
+      actions={
+        isStaff ? [{icon: 'pencil', label: t('admin.ship.manage'), onPress: openConsole}] : []
+      }
+      resource={resource}
+    >
       <ResourceView resource={resource}>
         {({status, state, earliestDueDate}) => (
           <>

@@ -1,11 +1,8 @@
 import {isCurrentCertificate, listDeadlines, type ShipStatus} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
-import {Card} from '@components/Card/Card';
-import {IconTile} from '@components/IconTile/IconTile';
-import {Row} from '@components/Row/Row';
-import {Text} from '@components/Text/Text';
+import {describeAbsence} from '@components/Resource/ResourcePlaceholder';
+import {Tile, TileGrid} from '@components/Tile/Tile';
 import {isOpenItem, isReport} from '@domain/ship/shipSections';
 import {useShipList} from '@domain/ship/useCases/useShipSection';
 import {selectResource, type ResourceState} from '@infra/resourceState';
@@ -14,17 +11,12 @@ import {formatDate} from '@utils/formatting';
 import {SHIP_TAB_ICONS, useShipTabNames, type ShipTabName} from '../shared/shipTabs';
 import {useShipNavigation} from '../shared/useShipNavigation';
 
-const MIN_TILE_WIDTH = 150;
-
 function useTileCaptions(status: ShipStatus): Record<Exclude<ShipTabName, 'Overview'>, string> {
   const {t} = useTranslation();
   const {ship, lastVisit, certificates, periodicalSurveys, recommendations} = status;
 
-  function describeCount({data, failure}: ResourceState<readonly unknown[]>): string {
-    if (data) {
-      return t('ship.overview.count', {count: data.length});
-    }
-    return failure ? t(`common.failure.${failure}.title`) : t('common.loading');
+  function describeCount(list: ResourceState<readonly unknown[]>): string {
+    return list.data ? t('ship.overview.count', {count: list.data.length}) : describeAbsence(list);
   }
 
   return {
@@ -48,33 +40,21 @@ function useTileCaptions(status: ShipStatus): Record<Exclude<ShipTabName, 'Overv
 
 export function SectionTiles({status}: {status: ShipStatus}) {
   const {t} = useTranslation();
-  const {fontScale} = useWindowDimensions();
   const {openTab} = useShipNavigation(status.ship.id);
   const captions = useTileCaptions(status);
   const names = useShipTabNames().filter(name => name !== 'Overview');
 
   return (
-    <Row flexWrap="wrap" alignItems="stretch" gap="sm">
+    <TileGrid>
       {names.map(name => (
-        <Card
+        <Tile
           key={name}
-          flexGrow={1}
-          flexBasis={MIN_TILE_WIDTH * fontScale}
-          padding="sm"
-          gap="xs"
+          icon={SHIP_TAB_ICONS[name]}
+          title={t(`ship.tabs.${name}`)}
+          caption={captions[name]}
           onPress={() => openTab(name)}
-        >
-          <Row>
-            <IconTile icon={SHIP_TAB_ICONS[name]} size={32} radius="pill" />
-            <Text variant="small" flex={1} textAlign="right">
-              {captions[name]}
-            </Text>
-          </Row>
-          <Text variant="bodyMedium" fontSize={13}>
-            {t(`ship.tabs.${name}`)}
-          </Text>
-        </Card>
+        />
       ))}
-    </Row>
+    </TileGrid>
   );
 }

@@ -33,15 +33,9 @@ export function PeriodicalSurveyScreen({route}: RouteProps<'PeriodicalSurvey'>) 
               badges={<DueSummary dates={survey} />}
             />
             <InfoCard icon="information" title={t('ship.details')}>
-              <InfoRow
-                label={t('ship.fields.lastDate')}
-                value={formatOptionalDate(survey.lastDate)}
-              />
-              <InfoRow
-                label={t('ship.fields.dueDate')}
-                value={formatOptionalDate(survey.dueDate)}
-              />
-              <InfoRow label={t('ship.fields.window')} value={formatWindow(survey)} />
+              <InfoRow label={t('fields.lastDate')} value={formatOptionalDate(survey.lastDate)} />
+              <InfoRow label={t('fields.dueDate')} value={formatOptionalDate(survey.dueDate)} />
+              <InfoRow label={t('fields.window')} value={formatWindow(survey)} />
             </InfoCard>
             {certificate && (
               <Card>

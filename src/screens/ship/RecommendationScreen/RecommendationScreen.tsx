@@ -24,7 +24,7 @@ export function RecommendationScreen({route}: RouteProps<'Recommendation'>) {
   return (
     <ShipScreen
       shipId={shipId}
-      title={t(`enums.recommendationKind.${resource.data?.kind ?? 'recommendation'}`)}
+      title={t(`enums.option.${resource.data?.kind ?? 'recommendation'}`)}
       resource={resource}
     >
       <ResourceView resource={resource}>
@@ -39,10 +39,10 @@ export function RecommendationScreen({route}: RouteProps<'Recommendation'>) {
               <Text selectable>{item.text}</Text>
             </HeroCard>
             <InfoCard icon="information" title={t('ship.details')}>
-              <InfoRow label={t('ship.fields.imposedDate')} value={formatDate(item.imposedDate)} />
-              <InfoRow label={t('ship.fields.dueDate')} value={formatOptionalDate(item.dueDate)} />
+              <InfoRow label={t('fields.imposedDate')} value={formatDate(item.imposedDate)} />
+              <InfoRow label={t('fields.dueDate')} value={formatOptionalDate(item.dueDate)} />
               <InfoRow
-                label={t('ship.fields.clearedDate')}
+                label={t('fields.clearedDate')}
                 value={formatOptionalDate(item.clearedDate)}
               />
             </InfoCard>

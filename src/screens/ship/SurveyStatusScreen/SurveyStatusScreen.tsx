@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {Button} from '@components/Button/Button';
 import {InfoCard} from '@components/InfoCard/InfoCard';
 import {ListRow} from '@components/ListRow/ListRow';
 import {RowGroup} from '@components/ListRow/RowGroup';
@@ -22,7 +23,8 @@ import {useSurveyStatusScreen} from './useSurveyStatusScreen';
 export function SurveyStatusScreen({shipId}: ShipTabProps) {
   const {t} = useTranslation();
   const resource = useSurveyStatusScreen(shipId);
-  const {openTab, openCertificate, openRecommendation} = useShipNavigation(shipId);
+  const {openTab, openCertificate, openRecommendation, openStatusReport} =
+    useShipNavigation(shipId);
 
   return (
     <ShipScreen shipId={shipId} title={t('ship.tabs.SurveyStatus')} resource={resource}>
@@ -37,6 +39,13 @@ export function SurveyStatusScreen({shipId}: ShipTabProps) {
                   ? t('ship.status.asOf', {date: lastVisit.date, port: lastVisit.port})
                   : t('ship.status.noSurvey')
               }
+            />
+            <Button
+              variant="outline"
+              isCompact
+              icon="file-pdf-box"
+              label={t('planning.report.action')}
+              onPress={openStatusReport}
             />
             <ClassCard classRecord={status.classRecord} />
             <InfoCard icon="certificate" title={t('ship.tabs.Certificates')}>
@@ -72,7 +81,7 @@ export function SurveyStatusScreen({shipId}: ShipTabProps) {
                     key={item.id}
                     title={`${item.number}: ${item.text}`}
                     subtitle={joinFacts(
-                      t(`enums.recommendationKind.${item.kind}`),
+                      t(`enums.option.${item.kind}`),
                       item.dueDate && t('ship.due', {date: item.dueDate}),
                     )}
                     footer={<RecommendationBadges recommendation={item} />}

@@ -20,7 +20,7 @@ export function AttachmentFields({control}: {control: AttachmentControl}) {
   const {t} = useTranslation();
   const categories = ATTACHMENT_CATEGORIES.map(value => ({
     value,
-    label: t(`enums.attachmentCategory.${value}`),
+    label: t(`enums.option.${value}`),
   }));
   return (
     <>

@@ -18,9 +18,9 @@ export function ClassCard({classRecord}: {classRecord: ClassRecord | null}) {
     >
       {classRecord ? (
         <>
-          <InfoRow label={t('ship.fields.notation')} value={classRecord.notation} />
+          <InfoRow label={t('fields.notation')} value={classRecord.notation} />
           <InfoRow
-            label={t('ship.fields.classEntryDate')}
+            label={t('fields.classEntryDate')}
             value={formatOptionalDate(classRecord.classEntryDate)}
           />
         </>

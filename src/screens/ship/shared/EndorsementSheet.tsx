@@ -71,9 +71,9 @@ export function EndorsementSheet({visit}: {visit: Visit}) {
         title={t('ship.endorsement.survey')}
         accessory={!visit.published && <StateBadge state="draft" />}
       >
-        <InfoRow label={t('ship.fields.date')} value={formatDate(visit.date)} />
-        <InfoRow label={t('ship.fields.port')} value={visit.port} />
-        <InfoRow label={t('ship.fields.surveyorCode')} value={visit.surveyorCode} />
+        <InfoRow label={t('fields.date')} value={formatDate(visit.date)} />
+        <InfoRow label={t('fields.port')} value={visit.port} />
+        <InfoRow label={t('fields.surveyorCode')} value={visit.surveyorCode} />
       </InfoCard>
       <InfoCard icon="clipboard-check" title={t('ship.endorsement.operations')}>
         <RowGroup emptyMessage={t('ship.endorsement.noOperations')}>

@@ -1,4 +1,4 @@
-import {listShipAlerts, summarizeShip} from '@keelmark/core';
+import {listStatusAlerts} from '@keelmark/core';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -17,16 +17,7 @@ export function ShipScreen({shipId, children, ...screenProps}: ScreenProps & {sh
   const status = getVisibleData(useShipStatus(shipId));
   useShipPrefetch(shipId);
 
-  const alerts = useMemo(
-    () =>
-      status
-        ? listShipAlerts(
-            {...summarizeShip(status), classStatus: status.classRecord?.status ?? null},
-            today,
-          )
-        : [],
-    [status, today],
-  );
+  const alerts = useMemo(() => (status ? listStatusAlerts(status, today) : []), [status, today]);
 
   return (
     <Screen subtitle={status?.ship.name} {...screenProps}>

@@ -19,6 +19,9 @@ export function useShipNavigation(shipId: string) {
       navigation.push('Recommendation', {shipId, recommendationId}),
     openVisit: (visitId: string) => navigation.push('Visit', {shipId, visitId}),
     openChecklist: (checklistId: string) => navigation.push('Checklist', {shipId, checklistId}),
+    openStatusReport: () => navigation.push('StatusReport', {shipId}),
+    openVerifyCopy: () => navigation.push('VerifyCopy', {shipId}),
+    openConsole: () => navigation.navigate('AdminShip', {shipId}, {pop: true}),
     openDocument: (documentId: string) => navigation.push('Document', {shipId, documentId}),
   };
 }

@@ -1,0 +1,131 @@
+import {createRequire} from 'node:module';
+import {splitIntoChunks, STATE_LABELS} from '@keelmark/core';
+import pdfmake from 'pdfmake';
+import type {
+  Content,
+  CustomTableLayout,
+  Size,
+  TableCell,
+  TDocumentDefinitions,
+} from 'pdfmake/interfaces';
+
+export const COLORS = {
+  blue: '#0B5D8A',
+  blueTint: '#EDF6FB',
+  green: '#207D45',
+  amber: '#945F08',
+  red: '#CF292A',
+  text: '#0D1B2A',
+  grey: '#3D5468',
+  hairline: '#D5DEE5',
+};
+
+const STATE_COLORS: Partial<Record<keyof typeof STATE_LABELS, string>> = {
+  overdue: COLORS.red,
+  suspended: COLORS.red,
+  withdrawn: COLORS.red,
+  expired: COLORS.red,
+  in_window: COLORS.blue,
+  due_soon: COLORS.amber,
+  ok: COLORS.green,
+  in_class: COLORS.green,
+};
+
+const require = createRequire(import.meta.url);
+
+/** Roboto covers the Latin, Greek and Cyrillic scripts. */
+const FONT_PATHS = {
+  normal: require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
+  bold: require.resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
+};
+
+const LINE_WIDTH = 0.5;
+
+const TABLE_LAYOUT: CustomTableLayout = {
+  hLineWidth: () => LINE_WIDTH,
+  hLineColor: () => COLORS.hairline,
+  vLineWidth: () => 0,
+  paddingTop: () => 3.5,
+  paddingBottom: () => 3.5,
+};
+
+type Cell = Content | null;
+
+export function createStateCell(state: keyof typeof STATE_LABELS): Content {
+  return {text: STATE_LABELS[state], bold: true, color: STATE_COLORS[state] ?? COLORS.grey};
+}
+
+export function createHeading(text: string) {
+  return {text, fontSize: 12, bold: true, color: COLORS.blue, marginTop: 14, marginBottom: 3};
+}
+
+interface TableSection {
+  title: string;
+  columns: Record<string, Size>;
+  rows: Cell[][];
+  emptyText: string;
+  /** Lets a row continue on the next page. The library drops an unbreakable row that is too tall. */
+  hasLongRows?: boolean;
+}
+
+/** The title and headings are header rows, so they repeat on each page and never end one. */
+export function createTableSection({
+  title,
+  columns,
+  rows,
+  emptyText,
+  hasLongRows,
+}: TableSection): Content {
+  if (rows.length === 0) {
+    return {
+      stack: [createHeading(title), {text: emptyText, color: COLORS.grey}],
+      unbreakable: true,
+    };
+  }
+  const headings = Object.keys(columns);
+  const titleCell: TableCell = {
+    ...createHeading(title),
+    marginLeft: -4,
+    marginBottom: 0,
+    colSpan: headings.length,
+  };
+  return {
+    layout: {...TABLE_LAYOUT, hLineWidth: lineIndex => (lineIndex === 0 ? 0 : LINE_WIDTH)},
+    table: {
+      headerRows: 2,
+      dontBreakRows: !hasLongRows,
+      keepWithHeaderRows: hasLongRows ? 0 : 1,
+      widths: Object.values(columns),
+      body: [
+        [titleCell, ...headings.slice(1).map(() => '')],
+        headings.map(text => ({text, bold: true, fillColor: COLORS.blueTint})),
+        ...rows.map(row => row.map(cell => cell ?? '–')),
+      ],
+    },
+  };
+}
+
+/** Label and value pairs, two to a row. */
+export function createFactGrid(facts: Record<string, Cell>): Content {
+  const cells = Object.entries(facts).flatMap(([label, value]): TableCell[] => [
+    {text: label, color: COLORS.grey},
+    value ?? '–',
+  ]);
+  const body = splitIntoChunks(cells, 4).map(row => (row.length === 4 ? row : [...row, '', '']));
+  return {layout: TABLE_LAYOUT, table: {widths: [76, 165, 76, 166], body}};
+}
+
+export function renderPdf(definition: TDocumentDefinitions): Promise<Buffer> {
+  // The library keeps these settings globally, and reads them when a document is created.
+  pdfmake.setFonts({Roboto: FONT_PATHS});
+  pdfmake.setUrlAccessPolicy(() => false);
+  pdfmake.setLocalAccessPolicy(path => Object.values(FONT_PATHS).includes(path));
+  return pdfmake
+    .createPdf({
+      pageSize: 'A4',
+      pageMargins: [40, 40, 40, 56],
+      defaultStyle: {fontSize: 8.5, color: COLORS.text},
+      ...definition,
+    })
+    .getBuffer();
+}

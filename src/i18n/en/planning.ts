@@ -1,0 +1,53 @@
+export const planning = {
+  views: {list: 'List', timeline: 'Timeline'},
+  timeline: {
+    spans: {cycle: '5 years', year: '12 months'},
+    today: 'Today',
+    window: 'Window',
+    laterWindow: 'Later window',
+    dueDate: 'Due date',
+    overlap: 'Windows overlap',
+    firstDue: 'First due {{date, day}}',
+    overlapTitle: 'One attendance can cover',
+    overlapSummary: '{{count, number}} surveys, {{start, day}} – {{end, day}}',
+  },
+  forecast: {
+    title: 'Check a date',
+    dateLabel: 'Day to check',
+    dateHint: 'For example, the next arrival.',
+    pastDate: 'Choose a day after today',
+    inMonths_one: '+{{count, number}} month',
+    inMonths_other: '+{{count, number}} months',
+    banner: 'Forecast for {{date, day}}, if nothing is done. This is not today’s status.',
+    wholeFleet: 'Whole fleet',
+    prompt: 'Choose a day',
+    promptHint: 'See what will be overdue or in window by then. It works offline.',
+    empty: 'No recorded date will be overdue or in window',
+  },
+  export: {
+    title: 'Export',
+    message_one: 'The {{count, number}} item that this table shows.',
+    message_other: 'The {{count, number}} items that this table shows.',
+    formats: {
+      xlsx: {title: 'Excel workbook', hint: 'XLSX, with real dates'},
+      csv: {title: 'CSV file', hint: 'For other systems'},
+      ics: {title: 'Calendar', hint: 'iCalendar, an all-day event for each due date'},
+    },
+  },
+  report: {title: 'Status report', action: 'Status report (PDF)', memoranda: 'Memoranda'},
+  verify: {
+    title: 'Verify a copy',
+    intro:
+      'Choose a PDF that you were sent. It is compared on this device with the society’s copies for this ship, and is not uploaded.',
+    choose: 'Choose PDF',
+    chooseAnother: 'Check another PDF',
+    identical: 'Identical to the society’s copy',
+    notCertificate: 'This document is not a certificate.',
+    superseded: 'The society has since uploaded a newer copy of this certificate.',
+    otherShip: 'This is a document of another ship: {{name}}',
+    noMatch: 'No match',
+    noMatchHint:
+      'This file is not identical to any of the society’s copies for this ship. A scan, a printout or a file that was saved again will not match either, so compare it by eye with “View copy”.',
+    openCertificate: 'Open certificate',
+  },
+} as const;

@@ -1,0 +1,46 @@
+import {
+  findWindowOverlaps,
+  getDueState,
+  getWorstState,
+  groupBy,
+  type FleetDeadline,
+} from '@keelmark/core';
+import {useMemo, type ComponentProps} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {StateBadge} from '@components/StateBadge/StateBadge';
+import {Timeline} from '@components/Timeline/Timeline';
+import {describeOverlap} from '@i18n/describeDeadline';
+import {useToday} from '@store/clockStore';
+
+/** One row per ship, ordered by its earliest due date. */
+export function FleetTimeline(props: Omit<ComponentProps<typeof Timeline<FleetDeadline>>, 'rows'>) {
+  const {t} = useTranslation();
+  const today = useToday();
+
+  const rows = useMemo(
+    () =>
+      [...groupBy(props.deadlines, ({shipId}) => shipId)].map(([id, deadlines]) => {
+        const overlaps = findWindowOverlaps(deadlines, today);
+        const nextDue = t('planning.timeline.firstDue', {date: deadlines[0].dueDate});
+        return {
+          id,
+          deadlines,
+          overlaps,
+          title: deadlines[0].shipName,
+          caption: [nextDue, ...overlaps.slice(0, 1).map(describeOverlap)].join('\n'),
+          badge: (
+            <StateBadge
+              state={
+                getWorstState(deadlines.map(deadline => getDueState(deadline, today))) ??
+                'no_due_dates'
+              }
+            />
+          ),
+        };
+      }),
+    [props.deadlines, today, t],
+  );
+
+  return <Timeline {...props} rows={rows} />;
+}
