@@ -7,6 +7,7 @@ import type {CalendarDate} from './calendarDate';
 
 type DeadlineCandidate = Omit<Deadline, 'dueDate'> & {dueDate: CalendarDate | null};
 
+/** Spread after `kind`: V8 is several times slower on an object literal that starts with a spread. */
 const DEADLINE_DEFAULTS = {
   windowStart: null,
   windowEnd: null,
@@ -27,8 +28,8 @@ export function isOpenRecommendation({draft, kind, status}: Recommendation): boo
 
 function describeCertificate(certificate: Certificate): DeadlineCandidate {
   return {
-    ...DEADLINE_DEFAULTS,
     kind: 'certificate',
+    ...DEADLINE_DEFAULTS,
     itemId: certificate.id,
     title: certificate.title,
     dueDate: certificate.expiryDate,
@@ -40,8 +41,8 @@ function describeCertificate(certificate: Certificate): DeadlineCandidate {
 
 function describeSurvey(survey: PeriodicalSurvey): DeadlineCandidate {
   return {
-    ...DEADLINE_DEFAULTS,
     kind: 'periodical_survey',
+    ...DEADLINE_DEFAULTS,
     itemId: survey.id,
     title: survey.name,
     dueDate: survey.dueDate,
@@ -60,8 +61,8 @@ function describeContinuousItems(
     itemCounts.set(item.dueDate, (itemCounts.get(item.dueDate) ?? 0) + 1);
   }
   return [...itemCounts].map(([dueDate, itemCount]) => ({
-    ...DEADLINE_DEFAULTS,
     kind: 'continuous_items',
+    ...DEADLINE_DEFAULTS,
     itemId: survey.id,
     title: survey.name,
     dueDate,
@@ -77,8 +78,8 @@ function createExcerpt(text: string): string {
 
 function describeRecommendation(recommendation: Recommendation): DeadlineCandidate {
   return {
-    ...DEADLINE_DEFAULTS,
     kind: 'recommendation',
+    ...DEADLINE_DEFAULTS,
     itemId: recommendation.id,
     title: `${recommendation.number}: ${createExcerpt(recommendation.text)}`,
     dueDate: recommendation.dueDate,

@@ -10,7 +10,7 @@ import type {Tables} from './tables';
 export type TableRow<Table extends keyof Tables> = Partial<Selectable<Tables[Table]>>;
 
 function listDefinedColumns(row: object): string[] {
-  return Object.entries(row).flatMap(([column, value]) => (value === undefined ? [] : [column]));
+  return Object.keys(row).filter(column => (row as Record<string, unknown>)[column] !== undefined);
 }
 
 /** Splits `rows` into batches that define the same columns. */

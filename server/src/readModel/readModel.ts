@@ -52,7 +52,7 @@ async function rebuildBatch(transaction: Database, shipIds: readonly string[]): 
   const getRecords = await loadShipRecords(transaction, shipIds);
 
   const deadlines = ships.flatMap(({id, name}) =>
-    listDeadlines(getRecords(id)).map(deadline => ({...deadline, shipId: id, shipName: name})),
+    listDeadlines(getRecords(id)).map(deadline => ({shipId: id, shipName: name, ...deadline})),
   );
   await transaction.deleteFrom('deadlines').where(isAnyOf('shipId', shipIds)).execute();
   await insertRows(transaction, 'deadlines', deadlines);

@@ -157,13 +157,13 @@ export class RecordWriter {
     const entries = transitions.map(transition => {
       const record = getLatestState(transition);
       return {
-        ...logOptions,
-        ...describeChange(entity, transition.before, transition.after),
         userId: this.actorId,
         shipId: record.shipId,
         entity,
         entityId: record.id,
         entityLabel: record.label,
+        ...logOptions,
+        ...describeChange(entity, transition.before, transition.after),
       };
     });
     await insertRows(this.transaction, 'audit_log', entries);

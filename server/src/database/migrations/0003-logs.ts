@@ -47,7 +47,7 @@ create table import_baselines (
   "recordId" uuid not null,
   "naturalKey" text not null,
   fields json not null,
-  primary key (entity, "shipId", "recordId")
+  primary key ("shipId", entity, "recordId")
 );
 
 create unlogged table import_progress (
