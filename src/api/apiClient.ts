@@ -115,6 +115,9 @@ export class ApiClient {
       const session = await this.runAttempt(async () =>
         parseResponse(await this.send('POST', '/auth/refresh', {}, {refreshToken}), sessionSchema),
       );
+      if (this.options.signal?.aborted) {
+        throw new RequestError('cancelled', 'The session ended during the token refresh');
+      }
       this.tokens = session;
       this.options.onSessionRefreshed?.(session);
     } catch (error) {

@@ -55,9 +55,10 @@ export function createPersistedQuery<Content>(
     initialData: () => account.storage.read(key) as CacheEntry<Content> | undefined,
     // Marks stored data as stale, so that it is shown at once and revalidated.
     initialDataUpdatedAt: 0,
-    async queryFn() {
+    async queryFn(context) {
       const entry = await fetchEntry(readEntry<Content>(account, key)?.content);
-      if (entry) {
+      // A cancelled fetch can finish after the fetch that replaced it.
+      if (entry && !context.signal.aborted) {
         account.storage.write(key, entry);
       }
       return entry;
@@ -103,8 +104,8 @@ export function createPagedQuery<Item>(account: Account, resource: PagedResource
       pages.push(response === cachedPage ? cachedPage : {...response, path});
       cursor = response.body.nextCursor;
 
-      // A partial list is shown and kept only when it does not replace a complete one.
-      if (cursor && pages.length === 1 && !hasAllPages(cachedPages)) {
+      // The first page is shown and kept at once, unless it would replace a longer or complete list.
+      if (cursor && pages.length === 1 && cachedPages.length <= 1 && !hasAllPages(cachedPages)) {
         writeEntry(account, key, {...metadata, revision: null, content: [...pages]});
       }
     } while (cursor && pages.length < maxPageCount);

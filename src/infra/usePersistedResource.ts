@@ -59,5 +59,7 @@ export function usePersistedList<Item>(
   const resource = usePersistedResource(query, knownRevision);
   const pages = resource.data;
   const items = useMemo(() => pages && listItems(pages), [pages]);
-  return {...resource, data: items, isComplete: !pages || hasAllPages(pages)};
+  const isComplete = !pages || hasAllPages(pages);
+  // A partial list has no revision, which does not mean that its records have changed.
+  return {...resource, data: items, isComplete, isOutdated: isComplete && resource.isOutdated};
 }

@@ -33,7 +33,7 @@ export async function pickAttachmentFile(
   account: Account,
   source: AttachmentSource,
 ): Promise<StagedFile | null> {
-  const {pickers} = account.device;
+  const {pickers, files} = account.device;
   const openPicker = {
     files: () => pickers.pickDocument([...ATTACHMENT_MIMES, 'image/heic']),
     photos: () => pickers.pickPhoto(),
@@ -45,9 +45,11 @@ export async function pickAttachmentFile(
     return file;
   }
   if (file.type === null) {
+    await files.removePath(file.path);
     throw new UserFacingError(i18n.t('attachments.unsupportedType'));
   }
-  return normalizeImage(account, file).catch((error: unknown) => {
+  return normalizeImage(account, file).catch(async (error: unknown) => {
+    await files.removePath(file.path);
     throw new UserFacingError(i18n.t('attachments.unreadableImage'), {cause: error});
   });
 }

@@ -1,9 +1,14 @@
-import type {Attachment} from '@keelmark/core';
+import {detectFileType, type Attachment} from '@keelmark/core';
 
 import type {Account} from '@infra/account';
+import type {FileSystem} from '@infra/device/files';
 import {downloadFile} from '@infra/transfers';
 
-import {readFileType} from './fileTypes';
+/** A thumbnail has no known size or hash, so a cut is detected by the missing end-of-image marker. */
+async function isCompleteJpeg(files: FileSystem, path: string): Promise<boolean> {
+  const bytes = await files.readHeader(path, (await files.getFileSize(path)) ?? 0);
+  return detectFileType(bytes) === 'image/jpeg' && bytes.at(-2) === 0xff && bytes.at(-1) === 0xd9;
+}
 
 function getThumbnailDirectory({filesDirectory}: Account, shipId: string): string {
   return `${filesDirectory}/${shipId}/thumbnails`;
@@ -21,7 +26,7 @@ export async function loadThumbnail(account: Account, {id, shipId}: Attachment):
     await downloadFile(account, {
       apiPath: `/attachments/${id}/thumbnail`,
       targetPath,
-      isIntact: async path => (await readFileType(files, path)) === 'image/jpeg',
+      isIntact: path => isCompleteJpeg(files, path),
     });
   }
   return files.getFileUri(targetPath);

@@ -6,11 +6,14 @@ import {
   type CalendarDate,
   type FleetDeadline,
 } from '@keelmark/core';
+import {millisecondsInHour} from 'date-fns/constants';
 import {parseISO} from 'date-fns/parseISO';
 
 /** Android holds 50 pending notifications for an app, and iOS 64. */
 const MAX_SCHEDULED_COUNT = 50;
 const LOCAL_REMINDER_TIME = '09:00';
+/** From UTC+14 to UTC−12. */
+const MAX_TIME_ZONE_SHIFT_MS = 26 * millisecondsInHour;
 
 export type DeadlineGroup = [FleetDeadline, ...FleetDeadline[]];
 
@@ -51,13 +54,19 @@ export function planReminders({deadlines, reminderDays, now, notifiedKeys}: Plan
     planReminder(dueDate, group, reminderDays),
   );
 
+  const isNotified = (deadline: FleetDeadline) => notifiedKeys.has(getDeadlineKey(deadline));
+  // Travelling west moves the local time of a delivered reminder into the future again.
+  const isRepeat = (reminder: PlannedReminder) =>
+    reminder.timestamp <= now.getTime() + MAX_TIME_ZONE_SHIFT_MS &&
+    reminder.deadlines.every(isNotified);
+
   return {
     scheduled: reminders
-      .filter(({timestamp}) => timestamp > now.getTime())
+      .filter(reminder => reminder.timestamp > now.getTime() && !isRepeat(reminder))
       .slice(0, MAX_SCHEDULED_COUNT),
     missed: reminders
       .filter(({timestamp}) => timestamp <= now.getTime())
       .flatMap(reminder => reminder.deadlines)
-      .filter(deadline => !notifiedKeys.has(getDeadlineKey(deadline))),
+      .filter(deadline => !isNotified(deadline)),
   };
 }

@@ -124,6 +124,19 @@ export function createShipSectionQuery<Section extends ShipSection>(
   );
 }
 
+/** Searches the stored statuses too, because the link can drop before Fleet lists a looked-up ship. */
+export function findStoredShipId(account: Account, imoNumber: string): string | undefined {
+  const fleetShips = listItems(readFleetEntry(account)?.content ?? []);
+  return (
+    fleetShips.find(ship => ship.imoNumber === imoNumber)?.id ??
+    account.storage
+      .listChildren(queryKeys.allShips())
+      .find(
+        id => readSectionEntry(account, id, 'status')?.content.body.ship.imoNumber === imoNumber,
+      )
+  );
+}
+
 /** Looks a ship up and stores the response as its status, so opening it needs no second request. */
 export async function lookUpShip(account: Account, imoNumber: string): Promise<string> {
   const {api, queryClient, storage} = account;

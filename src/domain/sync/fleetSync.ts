@@ -18,10 +18,11 @@ import {createShipSectionQuery, readSectionEntry} from '../ship/shipApi';
 import {listShipListSections} from '../ship/shipSections';
 
 const MAX_CHANGED_SHIPS = 50;
-/** Maps a ship id to the revision at which all its sections were last fetched. */
-const SYNCED_REVISIONS_KEY = ['synced-revisions'];
 
-type SyncedRevisions = Record<string, string | null | undefined>;
+/** Holds the revision at which all the ship's sections were last fetched, and is removed with them. */
+function getSyncedRevisionKey(shipId: string): string[] {
+  return [...queryKeys.ship(shipId), 'synced-revision'];
+}
 
 /** Resolves once no request that a screen is waiting for is in flight. */
 function waitUntilIdle(queryClient: QueryClient): Promise<void> {
@@ -55,23 +56,21 @@ export class FleetSync {
 
     const {savedShipIds} = this.account.offlineIndex.getState();
     const readableShips = this.ships.filter(ship => !isInspectionExpired(ship, new Date()));
-    const stored = this.account.storage.read(SYNCED_REVISIONS_KEY) as SyncedRevisions | undefined;
-    const syncedRevisions = Object.fromEntries(
-      Object.entries(stored ?? {}).filter(([shipId]) => storedShipIds.has(shipId)),
-    );
 
     for (const ship of readableShips.filter(({id}) => savedShipIds.includes(id))) {
-      await this.fetchShip(ship, syncedRevisions);
+      await this.fetchShip(ship);
       this.resumeShipFiles(ship.id);
     }
 
-    const changedShips = readableShips.filter(({id, revision}) => syncedRevisions[id] !== revision);
+    const changedShips = readableShips.filter(
+      ({id, revision}) => this.account.storage.read(getSyncedRevisionKey(id)) !== revision,
+    );
     const storedShips = changedShips.filter(({id}) => storedShipIds.has(id));
     // Staff can read the whole register, so their device keeps only the ships that they opened.
     const newShips =
       this.role === 'staff' ? [] : changedShips.filter(({id}) => !storedShipIds.has(id));
     for (const ship of [...storedShips, ...newShips].slice(0, MAX_CHANGED_SHIPS)) {
-      await this.fetchShip(ship, syncedRevisions);
+      await this.fetchShip(ship);
     }
   }
 
@@ -96,16 +95,16 @@ export class FleetSync {
     }
   }
 
-  private async fetchShip(
-    {id, revision}: FleetShip,
-    syncedRevisions: SyncedRevisions,
-  ): Promise<void> {
+  private async fetchShip({id, revision}: FleetShip): Promise<void> {
     const sections: ShipSection[] = ['status', ...listShipListSections(this.role)];
     for (const section of sections) {
       await this.fetchUnlessCurrent(createShipSectionQuery(this.account, id, section), revision);
+      if (!readSectionEntry(this.account, id, 'status')) {
+        // The server answered 404, which removed the ship.
+        return;
+      }
     }
-    syncedRevisions[id] = revision;
-    this.account.storage.write(SYNCED_REVISIONS_KEY, syncedRevisions);
+    this.account.storage.write(getSyncedRevisionKey(id), revision);
   }
 
   private resumeShipFiles(shipId: string): void {

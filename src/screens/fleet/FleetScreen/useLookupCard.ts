@@ -4,7 +4,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {hasErrorCode} from '@api/requestError';
-import {useFleet} from '@domain/fleet/useCases/useFleet';
 import {useShipLookup} from '@domain/ship/useCases/useShipLookup';
 import {describeError} from '@i18n/describeError';
 import {useIsOffline} from '@store/connectivityStore';
@@ -14,7 +13,6 @@ export function useLookupCard() {
   const navigation = useNavigation();
   const lookup = useShipLookup();
   const isOffline = useIsOffline();
-  const storedShips = useFleet().data;
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
 
@@ -25,9 +23,9 @@ export function useLookupCard() {
 
   /** With no connection, a ship that was looked up earlier still opens from the device. */
   function openStoredShip(imoNumber: string) {
-    const ship = storedShips?.find(candidate => candidate.imoNumber === imoNumber);
-    if (ship) {
-      openShip(ship.id);
+    const shipId = lookup.findStoredShipId(imoNumber);
+    if (shipId) {
+      openShip(shipId);
     } else {
       setError(t('common.needsConnection'));
     }
