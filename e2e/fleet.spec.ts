@@ -6,7 +6,6 @@ import {
   getHeading,
   getRecordCards,
   getShipCards,
-  getText,
   openShip,
   openTab,
   signIn,

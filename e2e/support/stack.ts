@@ -1,4 +1,5 @@
 import type {Session} from '@keelmark/core';
+import {CompiledQuery} from 'kysely';
 
 import {loadDemoFleet} from '../../dev/demo/loadDemoFleet';
 import {
@@ -28,11 +29,16 @@ export async function startStack(dataSet: DataSet) {
     email: STAFF_EMAIL,
     password: TEST_PASSWORD,
   });
+  const runSql = (text: string, ...parameters: unknown[]) =>
+    backend.server.services.database.executeQuery(CompiledQuery.raw(text, parameters));
+  // A worker can outlive the 15 minutes of the staff client's token.
+  await runSql(`update access_tokens set "expiresAt" = now() + interval '1 day'`);
   const gateway = await startGateway({apiUrl, app: {directory: process.env.E2E_APP_DIRECTORY}});
   return {
     url: gateway.url,
     backend,
     staff: new HttpClient(apiUrl, accessToken),
+    runSql,
     async stop() {
       await gateway.stop();
       await backend.stop();
