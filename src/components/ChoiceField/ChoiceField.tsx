@@ -55,7 +55,7 @@ export function ChoiceField({
           flex={1}
           fontSize={16}
           lineHeight={23}
-          paddingVertical="xs"
+          marginVertical="xs"
           color={valueLabel ? 'textMain' : 'textFaint'}
           numberOfLines={2}
         >

@@ -35,7 +35,8 @@ export const admin = {
   draftOnSave: 'This stays a draft until its survey is published.',
   conflict: {
     message:
-      'Someone else saved this record while you were editing. Nothing that you typed is lost. Check their changes, then save again.',
+      'Someone else saved this record while you were editing. Nothing that you typed is lost. Check their changes at the top, then save again.',
+    overlap: 'You both changed: {{fields}}. Saving again replaces their version with yours.',
     title: 'Their changes',
   },
   home: {
@@ -43,13 +44,13 @@ export const admin = {
     drafts: 'Drafts waiting',
     noDrafts: 'No surveys are waiting to be published.',
     recentChanges: 'Recent changes',
-    register: 'Register',
   },
   lists: {
     AdminShips: 'Ships',
     AdminCompanies: 'Companies',
     AdminUsers: 'Users',
     AdminGrants: 'Access grants',
+    Import: 'Import',
     AuditLog: 'Change log',
     LookupLog: 'Lookup log',
   },
@@ -68,7 +69,6 @@ export const admin = {
     class: 'Class',
     records: 'Records',
     accountability: 'Access and logs',
-    view: 'View as readers do',
     losesAccess: 'Saving ends the access of: {{names}}',
     grantOffer: 'Give {{name}} access to this ship',
   },
@@ -86,7 +86,6 @@ export const admin = {
   },
   access: {
     title: 'Who can see this ship',
-    grants: 'Access grants',
     noGrants: 'No company or user has been given access.',
     readers: 'Users with access now',
     noReaders: 'Only society staff can see this ship.',
@@ -136,7 +135,8 @@ export const admin = {
     recommendations: 'New recommendations',
     checklists: 'Checklists',
     documents: 'Documents',
-    noneYet: 'None yet',
+    deleteMessage:
+      'Its operations, new certificates, recommendations, checklists and documents are deleted with it. This cannot be undone.',
   },
   operation: {
     target: 'Survey, item or recommendation',
@@ -157,6 +157,9 @@ export const admin = {
     hidePreview: 'Hide preview',
     preview: 'Preview',
     chooseFile: 'Choose PDF',
+    open: 'Open document',
+    fileRequired: 'Choose the PDF file',
+    certificateRequired: 'Choose the certificate that this is a copy of',
     fileHint: 'Up to 100 MB.',
     onlyPdf: 'Only PDF files can be added as documents',
     markdownHint: 'Markdown: # heading, - list, **bold**, and tables.',

@@ -1,5 +1,6 @@
 import {visitSchema} from '@keelmark/core';
 
+import {hasErrorCode} from '@api/requestError';
 import {useAccount} from '@infra/account';
 import {uploadFile, type TransferControls} from '@infra/transfers';
 
@@ -10,6 +11,13 @@ import {
   type EditableEntity,
   type EditableRecords,
 } from '../adminApi';
+
+/** A deletion that is repeated after a lost response finds nothing, which is its goal. */
+function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}
 
 /** The writes of the staff console. Each one refreshes whatever is on screen. */
 export function useRecordWrites() {
@@ -41,7 +49,7 @@ export function useRecordWrites() {
       ),
 
     deleteRecord: (entity: EditableEntity, id: string) =>
-      refreshAfter(api.execute('DELETE', getRecordPath(entity, id)), id),
+      refreshAfter(api.execute('DELETE', getRecordPath(entity, id)).catch(ignoreNotFound), id),
 
     fetchRecord: <Entity extends EditableEntity>(entity: Entity, id: string) =>
       api.request<EditableRecords[Entity]>(

@@ -7,8 +7,10 @@ import {Screen} from '@components/Screen/Screen';
 import {ScrollContent} from '@components/ScrollContent/ScrollContent';
 import {SearchField} from '@components/SearchField/SearchField';
 import {Tile, TileGrid} from '@components/Tile/Tile';
+import {LAYOUT} from '@theme/theme';
 
 import {AuditEntrySheet} from '../shared/AuditEntrySheet';
+import {Column, Columns} from '../shared/Columns';
 import {describeAuditEntry} from '../shared/describeAuditEntry';
 import {DraftRow} from '../shared/DraftRow';
 import {DESTINATION_ICONS, DESTINATIONS} from './destinations';
@@ -25,41 +27,45 @@ export function AdminHomeScreen() {
     useAdminHomeScreen();
 
   const dashboard = (
-    <>
-      <PreviewCard
-        icon="file-document-edit"
-        title={t('admin.home.drafts')}
-        resource={drafts}
-        emptyMessage={t('admin.home.noDrafts')}
-        renderRow={visit => <DraftRow key={visit.id} visit={visit} />}
-        onSeeAll={() => navigation.navigate('AdminDrafts')}
-      />
-      <TileGrid>
-        {DESTINATIONS.map(name => (
-          <Tile
-            key={name}
-            tone="green"
-            icon={DESTINATION_ICONS[name]}
-            title={t(`admin.lists.${name}`)}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
-      </TileGrid>
-      <PreviewCard
-        icon="history"
-        title={t('admin.home.recentChanges')}
-        resource={changes}
-        emptyMessage={t('admin.log.empty')}
-        renderRow={entry => (
-          <ListRow
-            key={entry.id}
-            {...describeAuditEntry(entry)}
-            onPress={() => setOpenEntry(entry)}
-          />
-        )}
-        onSeeAll={() => navigation.navigate('AuditLog')}
-      />
-    </>
+    <Columns>
+      <Column>
+        <PreviewCard
+          icon="file-document-edit"
+          title={t('admin.home.drafts')}
+          resource={drafts}
+          emptyMessage={t('admin.home.noDrafts')}
+          renderRow={visit => <DraftRow key={visit.id} visit={visit} />}
+          onSeeAll={() => navigation.navigate('AdminDrafts')}
+        />
+        <TileGrid>
+          {DESTINATIONS.map(name => (
+            <Tile
+              key={name}
+              tone="green"
+              icon={DESTINATION_ICONS[name]}
+              title={t(`admin.lists.${name}`)}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </TileGrid>
+      </Column>
+      <Column>
+        <PreviewCard
+          icon="history"
+          title={t('admin.home.recentChanges')}
+          resource={changes}
+          emptyMessage={t('admin.log.empty')}
+          renderRow={entry => (
+            <ListRow
+              key={entry.id}
+              {...describeAuditEntry(entry)}
+              onPress={() => setOpenEntry(entry)}
+            />
+          )}
+          onSeeAll={() => navigation.navigate('AuditLog')}
+        />
+      </Column>
+    </Columns>
   );
 
   return (
@@ -69,6 +75,7 @@ export function AdminHomeScreen() {
       title={t('admin.title')}
       subtitle={t('admin.subtitle')}
       resource={resource}
+      maxWidth={LAYOUT.tableWidth}
       toolbar={
         <SearchField label={t('admin.home.search')} value={searchText} onChange={setSearchText} />
       }

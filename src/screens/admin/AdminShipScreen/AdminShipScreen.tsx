@@ -9,9 +9,11 @@ import {ResourceView} from '@components/Resource/ResourceView';
 import {Screen} from '@components/Screen/Screen';
 import {SectionLabel} from '@components/SectionLabel/SectionLabel';
 import type {RouteProps} from '@routes/routeTypes';
+import {LAYOUT} from '@theme/theme';
 import {joinFacts} from '@utils/formatting';
 
 import {ADMIN_SECTION_NAMES, ADMIN_SECTIONS, useAdminSections} from '../shared/adminSections';
+import {Column, Columns} from '../shared/Columns';
 import {describeAction} from '../shared/describeAction';
 
 export function AdminShipScreen({route}: RouteProps<'AdminShip'>) {
@@ -27,73 +29,78 @@ export function AdminShipScreen({route}: RouteProps<'AdminShip'>) {
       title={t('admin.ship.manage')}
       subtitle={resource.data?.status.ship.name}
       resource={resource}
+      maxWidth={LAYOUT.tableWidth}
       actions={[{icon: 'eye', label: t('ship.openOverview'), onPress: openOverview}]}
     >
       <ResourceView resource={resource}>
         {({status: {ship, classRecord}, rows}) => (
-          <>
-            <Card>
-              <RowGroup>
-                <ListRow
-                  icon="ferry"
-                  title={t('admin.ship.particulars')}
-                  subtitle={joinFacts(
-                    t('fleet.imoNumber', {imoNumber: ship.imoNumber}),
-                    ship.ownerCompanyName,
-                  )}
-                  onPress={() => navigation.navigate('ShipForm', {id: shipId})}
-                />
-                <ListRow
-                  icon="anchor"
-                  title={t('admin.ship.class')}
-                  subtitle={joinFacts(
-                    t(`enums.state.${classRecord?.status ?? 'no_class'}`),
-                    classRecord?.notation,
-                  )}
-                  onPress={() => navigation.navigate('ClassForm', {shipId})}
-                />
-              </RowGroup>
-            </Card>
-            <Button
-              icon="plus"
-              label={describeAction('new', 'visit')}
-              onPress={() => navigation.navigate('VisitForm', {shipId})}
-            />
-            <SectionLabel>{t('admin.ship.records')}</SectionLabel>
-            <Card>
-              <RowGroup>
-                {ADMIN_SECTION_NAMES.map(section => (
+          <Columns>
+            <Column>
+              <Card>
+                <RowGroup>
                   <ListRow
-                    key={section}
-                    icon={ADMIN_SECTIONS[section].icon}
-                    title={t(`admin.sections.${section}`)}
-                    subtitle={t('ship.overview.count', {count: rows[section].length})}
-                    onPress={() => navigation.navigate('AdminShipRecords', {shipId, section})}
+                    icon="ferry"
+                    title={t('admin.ship.particulars')}
+                    subtitle={joinFacts(
+                      t('fleet.imoNumber', {imoNumber: ship.imoNumber}),
+                      ship.ownerCompanyName,
+                    )}
+                    onPress={() => navigation.navigate('ShipForm', {id: shipId})}
                   />
-                ))}
-              </RowGroup>
-            </Card>
-            <SectionLabel>{t('admin.ship.accountability')}</SectionLabel>
-            <Card>
-              <RowGroup>
-                <ListRow
-                  icon="key"
-                  title={t('admin.access.title')}
-                  onPress={() => navigation.navigate('ShipAccess', {shipId})}
-                />
-                <ListRow
-                  icon="history"
-                  title={t('admin.lists.AuditLog')}
-                  onPress={() => navigation.navigate('AuditLog', {shipId})}
-                />
-                <ListRow
-                  icon="shield-search"
-                  title={t('admin.lists.LookupLog')}
-                  onPress={() => navigation.navigate('LookupLog', {shipId})}
-                />
-              </RowGroup>
-            </Card>
-          </>
+                  <ListRow
+                    icon="anchor"
+                    title={t('admin.ship.class')}
+                    subtitle={joinFacts(
+                      t(`enums.state.${classRecord?.status ?? 'no_class'}`),
+                      classRecord?.notation,
+                    )}
+                    onPress={() => navigation.navigate('ClassForm', {shipId})}
+                  />
+                </RowGroup>
+              </Card>
+              <Button
+                icon="plus"
+                label={describeAction('new', 'visit')}
+                onPress={() => navigation.navigate('VisitForm', {shipId})}
+              />
+              <SectionLabel>{t('admin.ship.records')}</SectionLabel>
+              <Card>
+                <RowGroup>
+                  {ADMIN_SECTION_NAMES.map(section => (
+                    <ListRow
+                      key={section}
+                      icon={ADMIN_SECTIONS[section].icon}
+                      title={t(`admin.sections.${section}`)}
+                      subtitle={t('ship.overview.count', {count: rows[section].length})}
+                      onPress={() => navigation.navigate('AdminShipRecords', {shipId, section})}
+                    />
+                  ))}
+                </RowGroup>
+              </Card>
+            </Column>
+            <Column>
+              <SectionLabel>{t('admin.ship.accountability')}</SectionLabel>
+              <Card>
+                <RowGroup>
+                  <ListRow
+                    icon="key"
+                    title={t('admin.access.title')}
+                    onPress={() => navigation.navigate('ShipAccess', {shipId})}
+                  />
+                  <ListRow
+                    icon="history"
+                    title={t('admin.lists.AuditLog')}
+                    onPress={() => navigation.navigate('AuditLog', {shipId})}
+                  />
+                  <ListRow
+                    icon="shield-search"
+                    title={t('admin.lists.LookupLog')}
+                    onPress={() => navigation.navigate('LookupLog', {shipId})}
+                  />
+                </RowGroup>
+              </Card>
+            </Column>
+          </Columns>
         )}
       </ResourceView>
     </Screen>

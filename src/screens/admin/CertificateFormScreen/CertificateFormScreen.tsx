@@ -83,7 +83,7 @@ function CertificateForm(props: ShipFormProps<'certificate'> & {replacesId: stri
       {replaceable.length > 0 && (
         <CertificateInput
           name="replacesId"
-          hint={t('admin.certificate.replacesHint')}
+          hint={record ? undefined : t('admin.certificate.replacesHint')}
           isOptional
           certificates={replaceable}
           onChanged={proposals.startFromReplaced}

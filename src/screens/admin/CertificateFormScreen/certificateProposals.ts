@@ -17,11 +17,14 @@ import {findById} from '@utils/lists';
 /** The form's current values. A date is undefined until it is complete. */
 export interface CertificateDraft {
   id: string | undefined;
+  /** The title under which the catalogue lists it. */
   title: string;
   replacesId: string | null;
   issueDate: CalendarDate | undefined;
   expiryDate: CalendarDate | undefined;
   lastEndorsedDate: CalendarDate | undefined;
+  /** The date of the visit that issues it, on which the surveys of a renewal are credited. */
+  visitDate: CalendarDate | undefined;
 }
 
 export interface SurveyOffer {
@@ -74,17 +77,29 @@ function listCycleSurveys(
     }));
 }
 
+/** The completion from which the next dates of `survey` count; null at the start of a cycle. */
+function getLastDate(
+  {cycleKind, existing}: Omit<SurveyOffer, 'dates'>,
+  {lastEndorsedDate, visitDate}: CertificateDraft,
+): CalendarDate | null {
+  // The interval between bottom surveys runs on across a renewal.
+  if (cycleKind === 'bottom' && existing) {
+    return visitDate ?? existing.lastDate;
+  }
+  return ENDORSING_CYCLE_KINDS.includes(cycleKind) ? (lastEndorsedDate ?? null) : null;
+}
+
 export function listSurveyOffers(
   draft: CertificateDraft,
   records: ShipRecords,
   today: CalendarDate,
 ): SurveyOffer[] {
-  const {expiryDate, lastEndorsedDate = null} = draft;
+  const {expiryDate} = draft;
   if (!expiryDate) {
     return [];
   }
   return listCycleSurveys(draft, records).map(survey => {
-    const lastDate = ENDORSING_CYCLE_KINDS.includes(survey.cycleKind) ? lastEndorsedDate : null;
+    const lastDate = getLastDate(survey, draft);
     return {
       ...survey,
       dates: proposeSurveyDates(survey.cycleKind, {

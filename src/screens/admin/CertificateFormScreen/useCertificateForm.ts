@@ -19,36 +19,36 @@ import {useSurveyOfferWrites} from './useSurveyOfferWrites';
 
 type ProposedField = 'expiryDate' | 'windowStart' | 'windowEnd';
 
-function toDraft(id: string | undefined, values: FieldValues): CertificateDraft {
-  return {
-    id,
-    title: String(values.title ?? ''),
-    replacesId: values.replacesId as string | null,
-    issueDate: parseDateText(values.issueDate),
-    expiryDate: parseDateText(values.expiryDate),
-    lastEndorsedDate: parseDateText(values.lastEndorsedDate),
-  };
-}
-
 export function useCertificateForm(
   props: ShipFormProps<'certificate'> & {replacesId: string | undefined},
 ) {
   const {record, status, visit} = props;
   const today = useToday();
-  const applyOffer = useSurveyOfferWrites();
+  const applyOffer = useSurveyOfferWrites(visit);
   const {isDraft, canDelete} = getPublishingState(props);
   /** The dates that the user has typed, which no proposal overwrites. */
   const typedDatesRef = useRef<Partial<Record<ProposedField, string | null>>>({});
+  /** The title that the form started from, so that rewording it keeps the proposals. */
+  const [templateTitle, setTemplateTitle] = useState<string>();
   const [offerDecisions, setOfferDecisions] = useState<Record<string, boolean>>({});
 
-  function proposeDates(values: FieldValues, typedDates: object) {
-    const expiryDate = proposeExpiry(toDraft(undefined, values), status);
-    const offers = listSurveyOffers(
-      toDraft(undefined, {...values, expiryDate, ...typedDates}),
-      status,
-      today,
-    );
-    return {expiryDate, ...proposeEndorsementWindow(offers), ...typedDates};
+  function toDraft(values: FieldValues, title: string | undefined): CertificateDraft {
+    return {
+      id: record?.id,
+      title: title ?? String(values.title ?? ''),
+      replacesId: values.replacesId as string | null,
+      issueDate: parseDateText(values.issueDate),
+      expiryDate: parseDateText(values.expiryDate),
+      lastEndorsedDate: parseDateText(values.lastEndorsedDate),
+      visitDate: visit?.date,
+    };
+  }
+
+  function proposeDates(values: FieldValues, typedDates: object, title?: string) {
+    const expiryDate = proposeExpiry(toDraft(values, title), status);
+    const draft = toDraft({...values, expiryDate, ...typedDates}, title);
+    const window = proposeEndorsementWindow(listSurveyOffers(draft, status, today));
+    return {expiryDate, ...window, ...typedDates};
   }
 
   const replaced = findById(status.certificates, props.replacesId);
@@ -76,14 +76,14 @@ export function useCertificateForm(
 
   // A periodical survey is never a draft, so it cannot be added to a draft certificate.
   const allOffers = listSurveyOffers(
-    toDraft(record?.id, useWatch({control: form.control})),
+    toDraft(useWatch({control: form.control}), templateTitle),
     status,
     today,
   );
-  const isInVisit = (surveyId: string) =>
-    visit?.operations.some(operation => operation.surveyId === surveyId);
+  const isLeftIncomplete = (id: string) =>
+    visit?.operations.some(({surveyId, result}) => surveyId === id && result !== 'completed');
   const offers = allOffers.filter(({existing}) =>
-    existing ? !record && !isInVisit(existing.id) : !isDraft,
+    existing ? !record && !isLeftIncomplete(existing.id) : !isDraft,
   );
 
   /** A bottom survey needs a docking, so a renewal does not assume that one took place. */
@@ -91,17 +91,18 @@ export function useCertificateForm(
     return offerDecisions[key] ?? (!record && !(existing && cycleKind === 'bottom'));
   }
 
-  function refreshProposals(): void {
+  function fillProposals(title = templateTitle): void {
     if (!record) {
-      form.fillValues(proposeDates(form.form.getValues(), typedDatesRef.current));
+      form.fillValues(proposeDates(form.form.getValues(), typedDatesRef.current, title));
     }
   }
 
   function startFrom(template: Pick<Certificate, 'title' | 'kind'> | undefined): void {
     if (template && !record) {
       form.fillValues({title: template.title, kind: template.kind});
+      setTemplateTitle(template.title);
     }
-    refreshProposals();
+    fillProposals(template?.title);
   }
 
   return {
@@ -112,12 +113,12 @@ export function useCertificateForm(
     offers: offers.map(offer => ({...offer, isAccepted: isOfferAccepted(offer)})),
     decideOffer: (key: string, isAccepted: boolean) =>
       setOfferDecisions({...offerDecisions, [key]: isAccepted}),
-    refreshProposals,
+    refreshProposals: () => fillProposals(),
     startFromCatalogue: (title: string) => startFrom(findCatalogueEntry(title)),
     startFromReplaced: (id: string | null) => startFrom(findById(status.certificates, id)),
     keepTypedDate: (field: ProposedField, value: string | null) => {
       typedDatesRef.current[field] = value;
-      refreshProposals();
+      fillProposals();
     },
   };
 }

@@ -1,4 +1,4 @@
-import type {Certificate} from '@keelmark/core';
+import type {Certificate, Visit} from '@keelmark/core';
 
 import {useRecordWrites} from '@domain/admin/useCases/useRecordWrites';
 import {useStableIds} from '@hooks/useStableIds';
@@ -7,7 +7,7 @@ import {toNextDates} from '../OperationFormScreen/operationProposals';
 import type {SurveyOffer} from './certificateProposals';
 
 /** Returns the function that carries out an accepted offer for a saved certificate. */
-export function useSurveyOfferWrites() {
+export function useSurveyOfferWrites(visit: Visit | undefined) {
   const {createRecord, updateRecord} = useRecordWrites();
   const getStableId = useStableIds();
 
@@ -16,6 +16,9 @@ export function useSurveyOfferWrites() {
     {key, name, cycleKind, dates, existing}: SurveyOffer,
   ): Promise<void> => {
     const id = getStableId(key);
+    const operation = visit?.operations.find(
+      ({surveyId, continuousItemId}) => surveyId === existing?.id && !continuousItemId,
+    );
     if (!existing) {
       const input = {...dates, id, name, cycleKind, certificateId: certificate.id};
       await createRecord(
@@ -23,6 +26,9 @@ export function useSurveyOfferWrites() {
         `/ships/${certificate.shipId}/periodical-surveys`,
         input,
       );
+    } else if (operation) {
+      // It was entered before the renewal, so its next dates came from the old expiry.
+      await updateRecord('operation', operation.id, toNextDates(dates));
     } else if (certificate.draft && certificate.visitId) {
       // Within a visit, the survey's dates must not move before the visit is published.
       const input = {

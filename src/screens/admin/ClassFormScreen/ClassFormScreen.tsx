@@ -16,7 +16,7 @@ function ClassForm(props: ShipFormProps<'class_record'>) {
       <OptionInput name="status" values={CLASS_STATUSES} onChanged={proposeStatusDate} />
       {isStatusChanging && <DateInput name="statusDate" />}
       {isStatusChanging && <StringInput name="statusReason" inputProps={{multiline: true}} />}
-      <StringInput name="notation" isOptional inputProps={{autoCorrect: false}} />
+      <StringInput name="notation" isOptional inputProps={{autoCorrect: false, multiline: true}} />
       <DateInput name="classEntryDate" isOptional />
     </RecordFormScreen>
   );

@@ -1,4 +1,5 @@
 import {updateClassRecordSchema} from '@keelmark/core';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useRecordWrites} from '@domain/admin/useCases/useRecordWrites';
@@ -11,7 +12,7 @@ export function useClassForm({status: {ship, classRecord}}: ShipFormProps<'class
   const {t} = useTranslation();
   const today = useToday();
   const {updateRecord} = useRecordWrites();
-  const storedStatus = classRecord?.status ?? 'in_class';
+  const [storedStatus, setStoredStatus] = useState(classRecord?.status ?? 'in_class');
 
   const form = useRecordForm({
     entity: 'class_record',
@@ -29,6 +30,7 @@ export function useClassForm({status: {ship, classRecord}}: ShipFormProps<'class
     },
     // The first update creates the record, whose id is that of its ship.
     create: ({id, ...input}) => updateRecord('class_record', ship.id, input),
+    onConflict: ({status}) => setStoredStatus(status),
   });
 
   return {

@@ -1,4 +1,5 @@
 import {DOCUMENT_KINDS} from '@keelmark/core';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/Button/Button';
@@ -6,7 +7,6 @@ import {ChosenFile} from '@components/ChosenFile/ChosenFile';
 import {Field} from '@components/Field/Field';
 import {UploadProgress} from '@components/ProgressBar/UploadProgress';
 import {Segments} from '@components/Segments/Segments';
-import {describeError} from '@i18n/describeError';
 import type {RouteProps} from '@routes/routeTypes';
 
 import {CertificateInput} from '../forms/choiceInputs';
@@ -22,8 +22,12 @@ const FORMATS = ['pdf', 'text'] as const;
 function DocumentForm(props: ShipFormProps<'document'> & {certificateId: string | undefined}) {
   const {t} = useTranslation();
   const {ship, certificates} = props.status;
-  const isNew = props.record === undefined;
+  const navigation = useNavigation();
+  const {record} = props;
+  const isNew = record === undefined;
   const {form, upload, file, picking, format, isCopy, ...document} = useDocumentForm(props);
+  // The certificate of a stored document is fixed, and with it whether the document is a copy.
+  const kinds = DOCUMENT_KINDS.filter(kind => isNew || (kind === 'certificate_copy') === isCopy);
 
   return (
     <RecordFormScreen
@@ -32,11 +36,16 @@ function DocumentForm(props: ShipFormProps<'document'> & {certificateId: string 
       footer={<UploadProgress upload={upload} totalBytes={file?.sizeBytes} />}
     >
       <VisibilityNotice isDraft={document.isDraft} />
-      <OptionInput
-        name="kind"
-        values={DOCUMENT_KINDS}
-        onChanged={isNew ? document.changeKind : undefined}
-      />
+      {record && (
+        <Button
+          variant="outline"
+          isCompact
+          icon="file-eye"
+          label={t('admin.document.open')}
+          onPress={() => navigation.navigate('Document', {shipId: ship.id, documentId: record.id})}
+        />
+      )}
+      <OptionInput name="kind" values={kinds} onChanged={isNew ? document.changeKind : undefined} />
       {isCopy && (
         <CertificateInput
           name="certificateId"
@@ -55,10 +64,7 @@ function DocumentForm(props: ShipFormProps<'document'> & {certificateId: string 
       )}
       {format === 'text' && <MarkdownEditor text={document.text} />}
       {format === 'pdf' && isNew && (
-        <Field
-          hint={t('admin.document.fileHint')}
-          error={picking.error ? describeError(picking.error) : undefined}
-        >
+        <Field hint={t('admin.document.fileHint')} error={document.fileError}>
           <Button
             variant="outline"
             icon="folder-open"

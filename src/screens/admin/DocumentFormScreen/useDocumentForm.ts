@@ -1,6 +1,7 @@
 import {createDocumentSchema, MAX_DOCUMENT_BYTES, type CreateDocumentInput} from '@keelmark/core';
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
+import type {FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 
@@ -9,13 +10,13 @@ import {suggestTitle, type StagedFile} from '@domain/files/pickedFiles';
 import {useFilePicker} from '@domain/files/useCases/useFilePicker';
 import {useStableIds} from '@hooks/useStableIds';
 import {useUploadProgress} from '@hooks/useUploadProgress';
-import {UserFacingError} from '@i18n/describeError';
+import {describeError, UserFacingError} from '@i18n/describeError';
 import {findById} from '@utils/lists';
 
 import type {ShipFormProps} from '../forms/RecordLoader';
 import {useFormValue, useRecordForm} from '../forms/useRecordForm';
 
-const FORM_SCHEMAS = {
+const FORM_SCHEMAS: Record<'pdf' | 'text', z.ZodType<CreateDocumentInput, FieldValues>> = {
   // Text that was typed before switching to a file stays in the form, but is not sent.
   pdf: createDocumentSchema.extend({text: z.unknown().transform(() => undefined)}),
   text: createDocumentSchema.required({text: true}),
@@ -39,7 +40,7 @@ export function useDocumentForm({
   function createDocument(input: CreateDocumentInput) {
     const sentFile = format === 'pdf' ? file : undefined;
     if (format === 'pdf' && !sentFile) {
-      throw new UserFacingError(t('attachments.fileRequired'));
+      throw new UserFacingError(t('common.checkFields'));
     }
     // The id belongs to the file, so a retry with another file does not return the first.
     const fields = {...input, id: getStableId(sentFile?.path ?? format)};
@@ -51,7 +52,11 @@ export function useDocumentForm({
   const form = useRecordForm<'document', CreateDocumentInput>({
     entity: 'document',
     record,
-    schema: FORM_SCHEMAS[format],
+    schema: FORM_SCHEMAS[format].refine(
+      ({kind, certificateId}) =>
+        record !== undefined || kind !== 'certificate_copy' || certificateId,
+      {path: ['certificateId'], error: t('admin.document.certificateRequired')},
+    ),
     defaults: {
       title: initialCertificate?.title ?? null,
       kind: initialCertificate ? 'certificate_copy' : 'narrative_report',
@@ -60,6 +65,7 @@ export function useDocumentForm({
       text: null,
     },
     create: createDocument,
+    hasOtherChanges: file !== undefined,
   });
   const title = useFormValue(form, 'title');
   const certificate = findById(status.certificates, useFormValue(form, 'certificateId'));
@@ -77,11 +83,15 @@ export function useDocumentForm({
     },
   });
 
+  const missingFileError =
+    form.form.formState.isSubmitted && !file ? t('admin.document.fileRequired') : undefined;
+
   return {
     form,
     upload,
     file,
     picking,
+    fileError: picking.error ? describeError(picking.error) : missingFileError,
     format,
     setFormat,
     text: useFormValue(form, 'text') ?? '',

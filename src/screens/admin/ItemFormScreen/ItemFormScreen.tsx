@@ -18,7 +18,7 @@ function ItemForm(props: ShipFormProps<'continuous_item'>) {
       <ChoiceInput
         name="surveyId"
         choices={surveyChoices}
-        hint={t('admin.survey.itemHint')}
+        hint={surveyChoices.length === 0 ? t('admin.survey.itemHint') : undefined}
         isDisabled={Boolean(props.record)}
       />
       <StringInput name="code" inputProps={{autoCapitalize: 'characters', autoCorrect: false}} />

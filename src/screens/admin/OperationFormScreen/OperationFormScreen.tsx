@@ -15,20 +15,20 @@ import {useOperationForm} from './useOperationForm';
 
 function OperationForm(props: ShipFormProps<'operation'> & {visitId: string}) {
   const {t} = useTranslation();
-  const {ship, certificates} = props.status;
-  const {form, targets, target, result, hasNextDate, hasNextWindow, chooseTarget, changeResult} =
+  const {form, targets, target, result, hasNextDate, hasNextWindow, ...operation} =
     useOperationForm(props);
   // Only the wording of a published operation can change.
   const isDisabled = props.visit?.published;
 
   return (
-    <RecordFormScreen form={form} subtitle={ship.name} deletion={!isDisabled && {}}>
+    <RecordFormScreen form={form} subtitle={props.status.ship.name} deletion={!isDisabled && {}}>
       <ChoiceField
         label={t('admin.operation.target')}
         isOptional
         isDisabled={isDisabled}
+        error={operation.targetError}
         valueLabel={target?.label}
-        onChoose={choice => chooseTarget(choice?.id)}
+        onChoose={choice => operation.chooseTarget(choice?.id)}
         renderChoices={choose => <SearchableChoiceList choices={targets} onChoose={choose} />}
       />
       <StringInput name="description" />
@@ -37,14 +37,15 @@ function OperationForm(props: ShipFormProps<'operation'> & {visitId: string}) {
         values={OPERATION_RESULTS}
         isDisabled={isDisabled}
         hint={result === 'partial' ? t('admin.operation.partialHint') : undefined}
-        onChanged={changeResult}
+        onChanged={operation.changeResult}
       />
       <CertificateInput
         name="certificateId"
         label={t('fields.certificateTitle')}
         isOptional
         isDisabled={isDisabled}
-        certificates={certificates}
+        certificates={operation.certificates}
+        onChanged={operation.changeCertificate}
       />
       {hasNextWindow && (
         <>

@@ -1,5 +1,6 @@
 import {
   ENDORSING_CYCLE_KINDS,
+  findCatalogueEntry,
   proposeContinuousItemDueDate,
   proposeSurveyDates,
   type PeriodicalSurvey,
@@ -62,12 +63,42 @@ function describeSurveyTarget(
   };
 }
 
+/** The next window of a certificate that `visit` endorses without naming a survey. */
+export function proposeEndorsementDates(
+  certificateId: string | null,
+  {certificates, periodicalSurveys}: ShipRecords,
+  {date}: Visit,
+): ProposedDates {
+  const {title = '', expiryDate} = findById(certificates, certificateId) ?? {};
+  const cycleKinds = [
+    ...periodicalSurveys
+      .filter(survey => survey.certificateId === certificateId)
+      .map(({cycleKind}) => cycleKind),
+    ...(findCatalogueEntry(title)?.cycleKinds ?? []),
+  ];
+  const cycleKind = ENDORSING_CYCLE_KINDS.find(kind => cycleKinds.includes(kind));
+  if (!cycleKind || !expiryDate) {
+    return NO_DATES;
+  }
+  const dates = proposeSurveyDates(cycleKind, {expiryDate, lastDate: date, referenceDate: date});
+  return {...dates, dueDate: null};
+}
+
+/** An operation cannot refer to the draft of another visit. */
+export function isAvailableInVisit(
+  record: {draft: boolean; visitId: string | null},
+  visitId: string,
+): boolean {
+  return !record.draft || record.visitId === visitId;
+}
+
 export function listOperationTargets(records: ShipRecords, visit: Visit): OperationTarget[] {
   const isTargeted = (id: string) =>
     visit.operations.some(({recommendationId}) => recommendationId === id);
   return [
     ...records.periodicalSurveys.map(survey => describeSurveyTarget(survey, records, visit)),
     ...records.recommendations
+      .filter(recommendation => isAvailableInVisit(recommendation, visit.id))
       .filter(({id, status}) => status === 'open' || isTargeted(id))
       .map(({id, kind, number, text}) => ({
         id,

@@ -1,4 +1,4 @@
-import {createOperationSchema} from '@keelmark/core';
+import {createOperationSchema, type Operation} from '@keelmark/core';
 import {useMemo} from 'react';
 
 import {findById} from '@utils/lists';
@@ -6,9 +6,11 @@ import {findById} from '@utils/lists';
 import type {ShipFormProps} from '../forms/RecordLoader';
 import {useFormValue, useRecordForm} from '../forms/useRecordForm';
 import {
+  isAvailableInVisit,
   listOperationTargets,
   NO_DATES,
   NO_TARGET,
+  proposeEndorsementDates,
   toNextDates,
   type OperationTarget,
 } from './operationProposals';
@@ -39,10 +41,24 @@ export function useOperationForm({
   const certificateId = useFormValue(form, 'certificateId');
   const target = findById(targets, itemId ?? surveyId ?? recommendationId);
 
-  function proposeDates(newTarget: OperationTarget | undefined, newResult: string | null): void {
-    form.fillValues(
-      toNextDates(newTarget && newResult === 'completed' ? newTarget.dates : NO_DATES),
-    );
+  /** A survey brings its own window; without one, the window is that of the certificate. */
+  function getProposal(newTarget: OperationTarget | undefined) {
+    const values = form.form.getValues() as Pick<Operation, 'result' | 'certificateId'>;
+    if (!visit || values.result !== 'completed') {
+      return toNextDates(NO_DATES);
+    }
+    if (newTarget?.targetIds.surveyId) {
+      return toNextDates(newTarget.dates);
+    }
+    const dates = proposeEndorsementDates(values.certificateId, status, visit);
+    return toNextDates({...dates, dueDate: newTarget?.dates.dueDate ?? null});
+  }
+
+  function changeCertificate(): void {
+    if (!surveyId) {
+      const {nextWindowStart, nextWindowEnd} = getProposal(target);
+      form.fillValues({nextWindowStart, nextWindowEnd});
+    }
   }
 
   function chooseTarget(id: string | undefined): void {
@@ -53,7 +69,7 @@ export function useOperationForm({
       ...newTarget?.targetIds,
       description: isDescriptionTyped ? description : (newTarget?.label ?? null),
     });
-    proposeDates(newTarget, result);
+    form.fillValues(getProposal(newTarget));
   }
 
   const isCompleted = result === 'completed';
@@ -61,12 +77,17 @@ export function useOperationForm({
     form,
     targets,
     target,
+    targetError: form.form.getFieldState('surveyId').error?.message,
+    certificates: status.certificates.filter(certificate =>
+      isAvailableInVisit(certificate, visitId),
+    ),
     result,
     hasNextDate: isCompleted
       ? Boolean(itemId ?? surveyId)
       : result === 'postponed' && target !== undefined,
     hasNextWindow: isCompleted && Boolean(surveyId ?? certificateId),
     chooseTarget,
-    changeResult: (newResult: string | null) => proposeDates(target, newResult),
+    changeCertificate,
+    changeResult: () => form.fillValues(getProposal(target)),
   };
 }

@@ -26,14 +26,17 @@ const EMPTY_SHIP = {
 
 export function useShipForm(record: Ship | undefined) {
   const navigation = useNavigation();
-  const {createRecord} = useRecordWrites();
+  const {createRecord, updateRecord} = useRecordWrites();
   const getStableId = useStableIds();
   const grants = useShipGrants(record?.id).data?.items ?? [];
   const [acceptedIds, setAcceptedIds] = useState<string[]>([]);
 
   async function grantAcceptedCompanies({id: shipId}: Ship): Promise<void> {
     for (const companyId of newCompanyIds.filter(id => acceptedIds.includes(id))) {
-      await createRecord('grant', '/grants', {id: getStableId(companyId), shipId, companyId});
+      const limitedGrant = grants.find(grant => grant.companyId === companyId);
+      await (limitedGrant
+        ? updateRecord('grant', limitedGrant.id, {expiresOn: null})
+        : createRecord('grant', '/grants', {id: getStableId(companyId), shipId, companyId}));
     }
   }
 
@@ -54,7 +57,7 @@ export function useShipForm(record: Ship | undefined) {
   const existingIds = [
     record?.ownerCompanyId,
     record?.managerCompanyId,
-    ...grants.map(({companyId}) => companyId),
+    ...grants.filter(({expiresOn}) => expiresOn === null).map(({companyId}) => companyId),
   ];
   const newCompanyIds = [...new Set(Object.values(companies))]
     .filter(id => id !== null)

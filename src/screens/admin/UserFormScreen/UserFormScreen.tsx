@@ -14,7 +14,8 @@ import {useUserForm} from './useUserForm';
 
 function UserForm({record}: RecordFormProps<'user'>) {
   const {t} = useTranslation();
-  const {form, needsCompany, needsFlag, endsOwnGrants, invitation} = useUserForm(record);
+  const {form, needsCompany, needsFlag, endsOwnGrants, isEmailChanged, invitation} =
+    useUserForm(record);
   return (
     // Once a user has signed in, the logs may name them, so they are deactivated, not deleted.
     <RecordFormScreen
@@ -43,6 +44,8 @@ function UserForm({record}: RecordFormProps<'user'>) {
           variant="outline"
           icon="email-fast"
           label={t('admin.users.resend')}
+          // An invitation goes to the stored address.
+          isDisabled={isEmailChanged}
           isBusy={invitation.isRunning}
           onPress={() => invitation.run(record.id)}
         />

@@ -17,12 +17,14 @@ export function useUserForm(record: User | undefined) {
     defaults: {email: null, role: 'owner', companyId: null, flagCode: null, active: true},
     create: '/users',
   });
+  const email = useFormValue(form, 'email');
   const role = useFormValue(form, 'role');
   const companyId = useFormValue(form, 'companyId');
 
   return {
     form,
     needsCompany: COMPANY_ROLES.some(companyRole => companyRole === role),
+    isEmailChanged: email !== record?.email,
     needsFlag: role === 'flag',
     endsOwnGrants:
       Boolean(record?.companyId) && (role !== record?.role || companyId !== record.companyId),

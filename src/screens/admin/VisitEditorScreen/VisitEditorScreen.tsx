@@ -10,17 +10,51 @@ import {Screen} from '@components/Screen/Screen';
 import {StateBadge} from '@components/StateBadge/StateBadge';
 import {Text} from '@components/Text/Text';
 import type {RouteProps} from '@routes/routeTypes';
+import {LAYOUT} from '@theme/theme';
 import {formatDate, joinFacts} from '@utils/formatting';
 
 import {HeroCard} from '../../ship/shared/HeroCard';
+import {Column, Columns} from '../shared/Columns';
 import {describeAction} from '../shared/describeAction';
+import type {RecordRow} from '../shared/recordRows';
 import {UnpublishDialog} from './UnpublishDialog';
 import {useVisitEditorScreen, VISIT_PARTS} from './useVisitEditorScreen';
+
+type VisitPart = (typeof VISIT_PARTS)[number];
+
+const [OPERATIONS_PART, ...OTHER_PARTS] = VISIT_PARTS;
 
 export function VisitEditorScreen({route}: RouteProps<'VisitEditor'>) {
   const {t} = useTranslation();
   const {resource, unpublishDialog, openForm, openDetails, openPreview} = useVisitEditorScreen(
     route.params,
+  );
+
+  const renderPart = (
+    {name, entity, icon, formRoute}: VisitPart,
+    rows: Record<VisitPart['name'], RecordRow[]>,
+    isPublished: boolean,
+  ) => (
+    <InfoCard
+      key={name}
+      icon={icon}
+      title={t(`admin.visit.${name}`)}
+      accessory={
+        (!isPublished || entity === 'document') && (
+          <IconButton
+            icon="plus-circle"
+            label={describeAction('add', entity)}
+            onPress={() => openForm(formRoute)}
+          />
+        )
+      }
+    >
+      <RowGroup emptyMessage={t('admin.none')}>
+        {rows[name].map(row => (
+          <ListRow key={row.id} {...row} onPress={() => openForm(formRoute, row.id)} />
+        ))}
+      </RowGroup>
+    </InfoCard>
   );
 
   const mainAction = resource.data?.visit.published ? (
@@ -40,53 +74,36 @@ export function VisitEditorScreen({route}: RouteProps<'VisitEditor'>) {
       title={t('admin.visit.title')}
       subtitle={resource.data?.shipName}
       resource={resource}
+      maxWidth={LAYOUT.tableWidth}
       footer={resource.data && mainAction}
     >
       <ResourceView resource={resource}>
         {({visit: {date, port, surveyorCode, published, publishedAt}, rows}) => (
-          <>
-            <HeroCard
-              icon="stamper"
-              title={port}
-              subtitle={joinFacts(formatDate(date), surveyorCode)}
-              badges={<StateBadge state={published ? 'published' : 'draft'} />}
-            >
-              <Text color="textSecond">
-                {publishedAt
-                  ? t('admin.visit.publishedNotice', {publishedAt})
-                  : t('admin.visit.draftNotice')}
-              </Text>
-              <Button
-                variant="outline"
-                isCompact
-                icon="pencil"
-                label={t('admin.visit.editDetails')}
-                onPress={openDetails}
-              />
-            </HeroCard>
-            {VISIT_PARTS.map(({name, entity, icon, formRoute}) => (
-              <InfoCard
-                key={name}
-                icon={icon}
-                title={t(`admin.visit.${name}`)}
-                accessory={
-                  (!published || entity === 'document') && (
-                    <IconButton
-                      icon="plus-circle"
-                      label={describeAction('add', entity)}
-                      onPress={() => openForm(formRoute)}
-                    />
-                  )
-                }
+          <Columns>
+            <Column>
+              <HeroCard
+                icon="stamper"
+                title={port}
+                subtitle={joinFacts(formatDate(date), surveyorCode)}
+                badges={<StateBadge state={published ? 'published' : 'draft'} />}
               >
-                <RowGroup emptyMessage={t('admin.none')}>
-                  {rows[name].map(row => (
-                    <ListRow key={row.id} {...row} onPress={() => openForm(formRoute, row.id)} />
-                  ))}
-                </RowGroup>
-              </InfoCard>
-            ))}
-          </>
+                <Text color="textSecond">
+                  {publishedAt
+                    ? t('admin.visit.publishedNotice', {publishedAt})
+                    : t('admin.visit.draftNotice')}
+                </Text>
+                <Button
+                  variant="outline"
+                  isCompact
+                  icon="pencil"
+                  label={t('admin.visit.editDetails')}
+                  onPress={openDetails}
+                />
+              </HeroCard>
+              {renderPart(OPERATIONS_PART, rows, published)}
+            </Column>
+            <Column>{OTHER_PARTS.map(part => renderPart(part, rows, published))}</Column>
+          </Columns>
         )}
       </ResourceView>
       {unpublishDialog.isOpen && (

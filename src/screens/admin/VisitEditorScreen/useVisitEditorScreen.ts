@@ -13,6 +13,7 @@ import {
   toOperationRow,
   toRecommendationRow,
 } from '../shared/recordRows';
+import {useRefreshOnMount} from '../shared/useRefreshOnMount';
 
 export const VISIT_PARTS = [
   {name: 'operations', entity: 'operation', icon: 'clipboard-check', formRoute: 'OperationForm'},
@@ -38,6 +39,7 @@ export function useVisitEditorScreen({shipId, visitId}: AdminRoutes['VisitEditor
     combineResources(useShipStatus(shipId), useShipList(shipId, 'surveys')),
     combineResources(useShipList(shipId, 'checklists'), useShipList(shipId, 'documents')),
   );
+  useRefreshOnMount(sections);
 
   const resource = selectResource(sections, ([[status, visits], [checklists, documents]]) => {
     const visit = findById(visits, visitId);

@@ -1,5 +1,6 @@
 import {createVisitSchema} from '@keelmark/core';
 import {StackActions, useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 
 import type {RouteProps} from '@routes/routeTypes';
 import {useToday} from '@store/clockStore';
@@ -10,6 +11,7 @@ import {ShipRecordLoader, type ShipFormProps} from '../forms/RecordLoader';
 import {useRecordForm} from '../forms/useRecordForm';
 
 function VisitForm({record, status: {ship}}: ShipFormProps<'visit'>) {
+  const {t} = useTranslation();
   const navigation = useNavigation();
   const form = useRecordForm({
     entity: 'visit',
@@ -24,7 +26,7 @@ function VisitForm({record, status: {ship}}: ShipFormProps<'visit'>) {
     <RecordFormScreen
       form={form}
       subtitle={ship.name}
-      deletion={!record?.published && {screenCount: 2}}
+      deletion={!record?.published && {screenCount: 2, message: t('admin.visit.deleteMessage')}}
     >
       <DateInput name="date" isDisabled={record?.published} />
       <StringInput name="port" />

@@ -20,11 +20,18 @@ import type {RecordForm} from './useRecordForm';
 
 interface Deletion {
   label?: string;
+  message?: string;
   /** How many screens show the record and must close with it. The default is 1. */
   screenCount?: number;
 }
 
-function DeleteButton({form, id, label, screenCount}: Deletion & {form: RecordForm; id: string}) {
+function DeleteButton({
+  form,
+  id,
+  label,
+  message,
+  screenCount,
+}: Deletion & {form: RecordForm; id: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {deleteRecord} = useRecordWrites();
@@ -49,7 +56,7 @@ function DeleteButton({form, id, label, screenCount}: Deletion & {form: RecordFo
       {dialog.isOpen && (
         <DeleteDialog
           title={describeAction('deleteTitle', form.entity)}
-          message={t('admin.deleteMessage')}
+          message={message ?? t('admin.deleteMessage')}
           confirmLabel={label}
           onDelete={deleteAndLeave}
           onClose={dialog.close}

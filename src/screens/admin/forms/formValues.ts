@@ -25,6 +25,18 @@ export function pickChangedValues(values: object, record: object): Values {
   );
 }
 
+/** Compares two edits of `base`, field by field. */
+export function mergeValues(base: Values, own: Values, other: Values) {
+  const ownChanges = pickChangedValues(own, base);
+  const otherChanges = Object.entries(pickChangedValues(pickChangedValues(other, base), own));
+  return {
+    /** The values that only `other` has changed. */
+    adoptedValues: Object.fromEntries(otherChanges.filter(([field]) => !(field in ownChanges))),
+    /** The fields that both have changed, to different values. */
+    conflictingFields: otherChanges.map(([field]) => field).filter(field => field in ownChanges),
+  };
+}
+
 /** Takes the fields that `defaults` names from `record`, where it has them. */
 export function pickFormValues<Defaults extends object>(
   defaults: Defaults,

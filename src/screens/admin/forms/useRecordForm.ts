@@ -11,10 +11,12 @@ import {useLeaveGuard, type LeaveGuard} from '@hooks/useLeaveGuard';
 import {useSchemaForm} from '@hooks/useSchemaForm';
 import {useStableIds} from '@hooks/useStableIds';
 import {UserFacingError} from '@i18n/describeError';
+import {isFieldName} from '@i18n/describeFields';
+import {i18n} from '@i18n/i18n';
 import {showToast} from '@store/toastStore';
 
-import type {FieldChanges} from '../shared/ChangeList';
-import {pickChangedValues, pickFormValues} from './formValues';
+import type {FieldChanges} from '../shared/describeChanges';
+import {mergeValues, pickChangedValues, pickFormValues} from './formValues';
 
 interface RecordFormOptions<Entity extends EditableEntity, Input> {
   entity: Entity;
@@ -29,8 +31,20 @@ interface RecordFormOptions<Entity extends EditableEntity, Input> {
   create: string | ((input: Input & {id: string}) => Promise<EditableRecords[Entity]>);
   /** Further writes. They must be safe to repeat, because a failure lets the user save again. */
   afterSave?: (record: EditableRecords[Entity]) => Promise<void>;
+  /** Receives the record as another editor has saved it. */
+  onConflict?: (record: EditableRecords[Entity]) => void;
+  /** True when there is unsaved input outside the fields, such as a picked file. */
+  hasOtherChanges?: boolean;
   /** Navigates after a record is created. The default goes back. */
   onCreated?: (record: EditableRecords[Entity]) => void;
+}
+
+function describeConflict(conflictingFields: readonly string[]): string {
+  const message = i18n.t('admin.conflict.message');
+  const labels = conflictingFields.filter(isFieldName).map(field => i18n.t(`fields.${field}`));
+  return labels.length === 0
+    ? message
+    : `${message}\n${i18n.t('admin.conflict.overlap', {fields: labels.join(', ')})}`;
 }
 
 export type RecordForm = ReturnType<typeof useRecordForm>;
@@ -47,38 +61,48 @@ export function useRecordForm<Entity extends EditableEntity, Input extends Field
   const getStableId = useStableIds();
   /** The stored version that the user's edits are based on. */
   const baseRef = useRef(record);
+  /** The input of a failed update, which the server may have applied nonetheless. */
+  const unconfirmedInputRef = useRef<Input>(undefined);
   const [conflict, setConflict] = useState<FieldChanges>();
 
   const getValues = (stored: StoredRecord | undefined): FieldValues =>
     pickFormValues(defaults, stored && (toValues?.(stored) ?? stored));
 
-  /** Takes another editor's changes into the fields that this user has left alone. */
-  async function mergeConcurrentEdit(base: StoredRecord, ownChanges: object): Promise<void> {
-    const latest = await fetchRecord(entity, base.id);
-    for (const [field, value] of Object.entries(
-      pickChangedValues(getValues(latest), getValues(base)),
-    )) {
-      if (!(field in ownChanges)) {
-        schemaForm.form.setValue(field, value);
-      }
-    }
+  /** Adopts another editor's changes, and returns the fields in which `input` overrides them. */
+  function mergeConcurrentEdit(base: StoredRecord, latest: StoredRecord, input: Input): string[] {
+    const {adoptedValues, conflictingFields} = mergeValues(
+      getValues(base),
+      input,
+      getValues(latest),
+    );
+    fillValues(adoptedValues as typeof defaults);
     baseRef.current = latest;
     setConflict({before: base, after: pickChangedValues(latest, base)});
+    options.onConflict?.(latest);
+    return conflictingFields;
   }
 
-  async function saveChanges(base: StoredRecord, changes: object): Promise<StoredRecord> {
-    if (Object.keys(changes).length === 0) {
-      return base;
-    }
+  /** An update without changes is sent too, because it verifies that `base` is current. */
+  async function saveChanges(base: StoredRecord, input: Input): Promise<StoredRecord> {
+    const changes = pickChangedValues(input, getValues(base));
     try {
       return await updateRecord(entity, base.id, {...changes, version: base.version});
     } catch (error) {
       if (!hasErrorCode(error, 'stale_version')) {
+        unconfirmedInputRef.current = input;
         throw error;
       }
-      await mergeConcurrentEdit(base, changes);
-      throw new UserFacingError(t('admin.conflict.message'));
     }
+
+    const latest = await fetchRecord(entity, base.id);
+    const otherChanges = pickChangedValues(
+      pickChangedValues(getValues(latest), getValues(base)),
+      unconfirmedInputRef.current ?? getValues(base),
+    );
+    if (Object.keys(otherChanges).length === 0) {
+      return saveChanges(latest, input);
+    }
+    throw new UserFacingError(describeConflict(mergeConcurrentEdit(base, latest, input)));
   }
 
   async function saveNewRecord(input: Input): Promise<StoredRecord> {
@@ -87,14 +111,13 @@ export function useRecordForm<Entity extends EditableEntity, Input extends Field
       ? createRecord(entity, create, identifiedInput)
       : create(identifiedInput));
     // After a lost response, the retry returns the first attempt's record without later edits.
-    return saveChanges(created, pickChangedValues(input, {...input, ...created}));
+    const laterEdits = pickChangedValues(input, {...input, ...created});
+    return Object.keys(laterEdits).length === 0 ? created : saveChanges(created, input);
   }
 
   async function submitForm(input: Input): Promise<void> {
     const base = baseRef.current;
-    const saved = await (base
-      ? saveChanges(base, pickChangedValues(input, getValues(base)))
-      : saveNewRecord(input));
+    const saved = await (base ? saveChanges(base, input) : saveNewRecord(input));
     baseRef.current = saved;
     await afterSave?.(saved);
 
@@ -112,7 +135,7 @@ export function useRecordForm<Entity extends EditableEntity, Input extends Field
     defaultValues: getValues(record),
     onSubmit: input => submitForm(input as Input),
   });
-  const guard: LeaveGuard = useLeaveGuard(schemaForm.isDirty);
+  const guard: LeaveGuard = useLeaveGuard(schemaForm.isDirty || options.hasOtherChanges === true);
 
   /** Fills in proposed values, which the user can still change. */
   function fillValues(values: RecordFormOptions<Entity, Input>['defaults']): void {
@@ -122,9 +145,17 @@ export function useRecordForm<Entity extends EditableEntity, Input extends Field
     }
   }
 
+  // A value without a label, such as `visitId`, has no input beside which to show its error.
+  const unlabelledError = Object.keys(defaults)
+    .filter(field => !isFieldName(field))
+    .map(field => schemaForm.form.getFieldState(field).error?.message)
+    .find(Boolean);
+
   return {
     ...schemaForm,
-    entity: entity,
+    formError: unlabelledError ?? schemaForm.formError,
+    hasFieldErrors: schemaForm.hasFieldErrors && !unlabelledError,
+    entity,
     recordId: record?.id,
     guard,
     conflict,
