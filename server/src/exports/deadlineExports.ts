@@ -1,16 +1,16 @@
 import {
   countDaysBetween,
   DEADLINE_KIND_LABELS,
+  formatCsv,
   toUtcCalendarDate,
   type CalendarDate,
   type ExportFormat,
   type FleetDeadline,
 } from '@keelmark/core';
-import createCalendar, {ICalEventTransparency} from 'ical-generator';
-import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
 
-import {describeItem, describeState, describeWindow} from './exportText';
+import {writeCalendar} from './calendarExport';
+import {describeItem, describeState} from './exportText';
 
 type ExportWriter = (
   deadlines: readonly FleetDeadline[],
@@ -58,45 +58,11 @@ const writeCsv: ExportWriter = (deadlines, today) => {
   const rows = deadlines.map(deadline =>
     toCells(deadline, today).map(cell => (cell instanceof Date ? toUtcCalendarDate(cell) : cell)),
   );
-  // A leading apostrophe stops a spreadsheet from running text as a formula. The library's own
-  // pattern misses text that spans lines.
-  const csv = Papa.unparse([COLUMNS.map(({heading}) => heading), ...rows], {
-    escapeFormulae: /^[=+\-@\t\r]/,
-  });
-  // Excel reads the file as UTF-8 only when it has a byte-order mark.
-  return Buffer.from(Papa.BYTE_ORDER_MARK + csv);
-};
-
-/** A moved date keeps its event's id, so importing the file again updates the event. */
-function getEventId({kind, itemId, dueDate}: FleetDeadline): string {
-  return kind === 'continuous_items'
-    ? `${kind}-${itemId}-${dueDate}@keelmark`
-    : `${kind}-${itemId}@keelmark`;
-}
-
-const writeIcs: ExportWriter = deadlines => {
-  const events = deadlines.map(deadline => {
-    const window = describeWindow(deadline);
-    return {
-      id: getEventId(deadline),
-      start: new Date(deadline.dueDate),
-      allDay: true,
-      transparency: ICalEventTransparency.TRANSPARENT,
-      summary: `${deadline.shipName}: ${describeItem(deadline)}`,
-      description: `${DEADLINE_KIND_LABELS[deadline.kind]} due.${window ? ` Window: ${window}.` : ''}`,
-    };
-  });
-  return Buffer.from(
-    createCalendar({
-      name: 'Keelmark due dates',
-      prodId: '//Keelmark//Due dates//EN',
-      events,
-    }).toString(),
-  );
+  return Buffer.from(formatCsv([COLUMNS.map(({heading}) => heading), ...rows]));
 };
 
 export const EXPORT_WRITERS: Record<ExportFormat, ExportWriter> = {
   xlsx: writeXlsx,
   csv: writeCsv,
-  ics: writeIcs,
+  ics: writeCalendar,
 };

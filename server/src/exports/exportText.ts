@@ -12,6 +12,11 @@ export function formatDay(date: CalendarDate): string {
   return dateFormat.format(new Date(date));
 }
 
+/** Replaces each run of white space and control characters with one space. */
+export function toSingleLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
 export function describeWindow({
   windowStart,
   windowEnd,

@@ -1,4 +1,3 @@
-import {createRequire} from 'node:module';
 import {splitIntoChunks, STATE_LABELS} from '@keelmark/core';
 import pdfmake from 'pdfmake';
 import type {
@@ -8,6 +7,8 @@ import type {
   TableCell,
   TDocumentDefinitions,
 } from 'pdfmake/interfaces';
+
+import {FONT_PATHS} from './printableText';
 
 export const COLORS = {
   blue: '#0B5D8A',
@@ -31,13 +32,8 @@ const STATE_COLORS: Partial<Record<keyof typeof STATE_LABELS, string>> = {
   in_class: COLORS.green,
 };
 
-const require = createRequire(import.meta.url);
-
-/** Roboto covers the Latin, Greek and Cyrillic scripts. */
-const FONT_PATHS = {
-  normal: require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
-  bold: require.resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
-};
+/** The library drops an unbreakable row that is taller than a page. Text up to this length fits. */
+const MAX_UNBREAKABLE_TEXT_LENGTH = 1000;
 
 const LINE_WIDTH = 0.5;
 
@@ -64,18 +60,16 @@ interface TableSection {
   columns: Record<string, Size>;
   rows: Cell[][];
   emptyText: string;
-  /** Lets a row continue on the next page. The library drops an unbreakable row that is too tall. */
-  hasLongRows?: boolean;
+}
+
+function isLongText(cell: Cell): boolean {
+  return (
+    typeof cell === 'string' && (cell.length > MAX_UNBREAKABLE_TEXT_LENGTH || cell.includes('\n'))
+  );
 }
 
 /** The title and headings are header rows, so they repeat on each page and never end one. */
-export function createTableSection({
-  title,
-  columns,
-  rows,
-  emptyText,
-  hasLongRows,
-}: TableSection): Content {
+export function createTableSection({title, columns, rows, emptyText}: TableSection): Content {
   if (rows.length === 0) {
     return {
       stack: [createHeading(title), {text: emptyText, color: COLORS.grey}],
@@ -83,6 +77,7 @@ export function createTableSection({
     };
   }
   const headings = Object.keys(columns);
+  const hasLongRows = rows.some(row => row.some(isLongText));
   const titleCell: TableCell = {
     ...createHeading(title),
     marginLeft: -4,

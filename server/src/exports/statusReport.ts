@@ -7,10 +7,11 @@ import {
   type Ship,
   type ShipStatus,
 } from '@keelmark/core';
-import type {Content} from 'pdfmake/interfaces';
+import type {Content, DynamicContent} from 'pdfmake/interfaces';
 
 import {formatDay} from './exportText';
 import {COLORS, createFactGrid, createHeading, createStateCell, renderPdf} from './pdfLayout';
+import {containsEscapedGlyph, toPrintableRecords} from './printableText';
 import {
   createCertificateTable,
   createContinuousItemTables,
@@ -18,6 +19,10 @@ import {
   createOpenItemTable,
   createSurveyTable,
 } from './statusReportTables';
+
+const MAX_FOOTER_NAME_LENGTH = 60;
+const ESCAPED_GLYPH_NOTE =
+  'Characters that this report cannot print are shown by their Unicode numbers, as [U+…]. The Keelmark app shows the original text.';
 
 interface ReportOptions {
   /** The date for which states are computed. */
@@ -27,7 +32,8 @@ interface ReportOptions {
   includesMemoranda: boolean;
 }
 
-function createMasthead({name, imoNumber}: Ship, {today, createdOn}: ReportOptions): Content {
+function createMasthead({name, imoNumber}: Ship, options: ReportOptions): Content {
+  const {today, createdOn, includesMemoranda} = options;
   const mark: Content = {
     canvas: [
       {type: 'rect', x: 0, y: 0, w: 44, h: 44, r: 11, color: COLORS.blue},
@@ -39,7 +45,12 @@ function createMasthead({name, imoNumber}: Ship, {today, createdOn}: ReportOptio
     {text: 'Ship status report', fontSize: 10, bold: true, color: COLORS.blue},
     {text: name, fontSize: 18, bold: true},
     {
-      text: `IMO ${imoNumber} · Made ${formatDay(createdOn)} (UTC) · States as of ${formatDay(today)}`,
+      text: [
+        `IMO ${imoNumber}`,
+        `Made ${formatDay(createdOn)} (UTC)`,
+        `States as of ${formatDay(today)}`,
+        ...(includesMemoranda ? [] : ['Memoranda not included']),
+      ].join(' · '),
       color: COLORS.grey,
     },
   ];
@@ -85,44 +96,58 @@ function createClassDetails(classRecord: ClassRecord | null): Content {
   });
 }
 
+/** A name that is too long for the margin is omitted, because a shortened one could mislead. */
+function createFooter({name, imoNumber}: Ship, {createdOn}: ReportOptions): DynamicContent {
+  const text = [
+    ...(name.length <= MAX_FOOTER_NAME_LENGTH ? [name] : []),
+    `IMO ${imoNumber}`,
+    `Made by Keelmark on ${formatDay(createdOn)}`,
+  ].join(' · ');
+  return (pageNumber, pageCount) => ({
+    margin: [40, 18, 40, 0],
+    color: COLORS.grey,
+    columns: [
+      {width: 435, text},
+      {width: 80, text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right'},
+    ],
+  });
+}
+
+function createBody(status: ShipStatus, {today, includesMemoranda}: ReportOptions): Content[] {
+  const alerts = listStatusAlerts(status, today).map(alert => ALERT_LABELS[alert]);
+  return [
+    alerts.length > 0
+      ? {text: alerts.join(' · '), fontSize: 11, bold: true, color: COLORS.red, marginTop: 12}
+      : [],
+    createHeading('Particulars'),
+    createParticulars(status.ship),
+    createHeading('Class'),
+    createClassDetails(status.classRecord),
+    createCertificateTable(status, today),
+    createSurveyTable(status, today),
+    createOpenItemTable(status, 'recommendation', today),
+    includesMemoranda ? createOpenItemTable(status, 'memorandum', today) : [],
+    createLastVisitTable(status),
+    createContinuousItemTables(status, today),
+  ];
+}
+
 /** Renders a ship's published records. Drafts in `status` are left out, for staff too. */
 export function renderStatusReport(status: ShipStatus, options: ReportOptions): Promise<Buffer> {
-  const {ship} = status;
-  const {today, createdOn, includesMemoranda} = options;
-  const alerts = listStatusAlerts(status, today).map(alert => ALERT_LABELS[alert]);
+  const printableStatus = toPrintableRecords(status);
+  const masthead = createMasthead(printableStatus.ship, options);
+  const body = createBody(printableStatus, options);
+  const glyphNote = containsEscapedGlyph([masthead, body])
+    ? {text: ESCAPED_GLYPH_NOTE, color: COLORS.amber, marginTop: 8}
+    : [];
 
   return renderPdf({
     info: {
-      title: `Ship status report: ${ship.name}`,
+      title: `Ship status report: ${status.ship.name}`,
       creator: 'Keelmark',
-      creationDate: new Date(createdOn),
+      creationDate: new Date(options.createdOn),
     },
-    footer: (pageNumber, pageCount) => ({
-      margin: [40, 18, 40, 0],
-      color: COLORS.grey,
-      columns: [
-        {
-          width: 435,
-          text: `${ship.name} · IMO ${ship.imoNumber} · Made by Keelmark on ${formatDay(createdOn)}`,
-        },
-        {width: 80, text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right'},
-      ],
-    }),
-    content: [
-      createMasthead(ship, options),
-      alerts.length > 0
-        ? {text: alerts.join(' · '), fontSize: 11, bold: true, color: COLORS.red, marginTop: 12}
-        : [],
-      createHeading('Particulars'),
-      createParticulars(ship),
-      createHeading('Class'),
-      createClassDetails(status.classRecord),
-      createCertificateTable(status, today),
-      createSurveyTable(status, today),
-      createOpenItemTable(status, 'recommendation', today),
-      includesMemoranda ? createOpenItemTable(status, 'memorandum', today) : [],
-      createLastVisitTable(status),
-      createContinuousItemTables(status, today),
-    ],
+    footer: createFooter(printableStatus.ship, options),
+    content: [masthead, glyphNote, ...body],
   });
 }

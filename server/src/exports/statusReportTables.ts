@@ -116,7 +116,6 @@ export function createOpenItemTable(
   return createTableSection({
     title: `Open ${pluralName}`,
     emptyText: `No open ${pluralName}.`,
-    hasLongRows: true,
     columns: {Number: 60, Text: 253, Imposed: DATE_WIDTH, Due: DATE_WIDTH, State: STATE_WIDTH},
     rows: recommendations
       .filter(item => item.kind === kind && item.status === 'open' && !item.draft)
