@@ -20,20 +20,22 @@ async function createCompanies(staff: HttpClient): Promise<CompanyIds> {
   return companyIds;
 }
 
-async function createShipWithGrants(
+function createShip(
   staff: HttpClient,
   {particulars, owner, manager}: DemoShip,
   companyIds: CompanyIds,
 ): Promise<Ship> {
-  const ship = await staff.post<Ship>('/ships', {
+  return staff.post<Ship>('/ships', {
     ...particulars,
     ownerCompanyId: companyIds.get(owner),
     managerCompanyId: manager && companyIds.get(manager),
   });
+}
+
+async function createGrants(staff: HttpClient, ship: Ship): Promise<void> {
   for (const companyId of [ship.ownerCompanyId, ship.managerCompanyId].filter(id => id !== null)) {
     await staff.post('/grants', {shipId: ship.id, companyId});
   }
-  return ship;
 }
 
 /** Loads the demo fleet and the test logins into an empty `backend`, dated from `today`. */
@@ -52,10 +54,12 @@ export async function loadDemoFleet(
 
   async function loadShip(demoShip: DemoShip): Promise<void> {
     const {history, attachments = []} = demoShip;
-    const ship = await createShipWithGrants(staff, demoShip, companyIds);
+    const ship = await createShip(staff, demoShip, companyIds);
     if (history) {
       await loadShipHistory(staff, ship, history, today);
     }
+    // Granted after the history is published, so that nobody is mailed about it.
+    await createGrants(staff, ship);
     for (const user of users) {
       for (const attachment of attachments.filter(({company}) => company === user.company)) {
         await uploadAttachment(user.client, ship, attachment);

@@ -11,7 +11,7 @@ export function composeMail(database: Database, job: MailJob): Promise<MailMessa
     case 'code':
       return composeCodeMail(database, job.email, job.purpose);
     case 'visit_published':
-      return composeVisitMail(database, job.userId, job.visitId);
+      return composeVisitMail(database, job);
     case 'weekly_deadlines':
       return composeWeeklyMail(database, job.userId);
   }

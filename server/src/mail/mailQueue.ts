@@ -12,7 +12,7 @@ import type {CodePurpose} from '../database/tables';
  */
 export type MailJob =
   | {kind: 'code'; purpose: CodePurpose; email: string}
-  | {kind: 'visit_published'; userId: string; visitId: string}
+  | {kind: 'visit_published'; userId: string; visitId: string; publishedAt: string | null}
   | {kind: 'weekly_deadlines'; userId: string};
 
 const QUEUE_NAME = 'mail';

@@ -6,22 +6,22 @@ import type {Database} from '../database/connection';
 import {formatDay} from '../exports/exportText';
 import {findRecords, getRecord} from '../records/recordQueries';
 import {loadVisitContent, type StoredVisit} from '../visits/visitService';
-import type {MailQueue} from './mailQueue';
+import type {MailJob, MailQueue} from './mailQueue';
 import {findSubscriber, UNSUBSCRIBE_TEXT} from './recipients';
 import type {MailMessage} from './smtpSender';
 
 export async function queueVisitMails(
   transaction: Database,
   mailQueue: MailQueue,
-  visit: StoredVisit,
+  {id: visitId, shipId, publishedAt}: StoredVisit,
 ): Promise<void> {
-  const readers = await listShipReaders(transaction, visit.shipId);
+  const readers = await listShipReaders(transaction, shipId);
   const userIds = new Set(
     readers.filter(({companyName}) => companyName !== null).map(({userId}) => userId),
   );
   await mailQueue.enqueue(
     transaction,
-    [...userIds].map(userId => ({kind: 'visit_published', userId, visitId: visit.id})),
+    [...userIds].map(userId => ({kind: 'visit_published', userId, visitId, publishedAt})),
   );
 }
 
@@ -32,8 +32,7 @@ function formatList(heading: string, lines: readonly string[]): string[] {
 /** Null when the user may no longer read the visit, or no longer wants this mail. */
 export async function composeVisitMail(
   database: Database,
-  userId: string,
-  visitId: string,
+  {userId, visitId, publishedAt}: Extract<MailJob, {kind: 'visit_published'}>,
 ): Promise<MailMessage | null> {
   const reader = await findSubscriber(database, userId, 'publishMailOn');
   if (!reader) {
@@ -44,7 +43,8 @@ export async function composeVisitMail(
     'visit',
     sql`id = ${visitId} and published and ${canReadShip(reader, 'record.shipId')}`,
   );
-  if (!visit) {
+  // A visit that was unpublished and published again has a later job of its own.
+  if (visit?.publishedAt !== publishedAt) {
     return null;
   }
 

@@ -46,7 +46,7 @@ export function addPublishingRoutes(api: Api): void {
           request.body?.fingerprint,
         );
         if (!visit.published) {
-          await queueVisitMails(writer.transaction, api.services.mailQueue, visit);
+          await queueVisitMails(writer.transaction, api.services.mailQueue, published);
         }
         return published;
       }),
