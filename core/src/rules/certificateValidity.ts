@@ -25,7 +25,7 @@ export function getCertificateValidity(
   return isEndorsementMissed(certificate, today) ? 'unendorsed' : 'valid';
 }
 
-/** Finds the published document with this hash. Of several, the latest current one wins. */
+/** Finds the published document with this hash. Of several, a certificate's current copy wins. */
 export function findMatchingDocument(
   documents: readonly ShipDocument[],
   sha256: string,
@@ -34,6 +34,7 @@ export function findMatchingDocument(
     .filter(document => document.sha256 === sha256 && !document.draft)
     .sort(
       (left, right) =>
+        Number(left.certificateId === null) - Number(right.certificateId === null) ||
         Number(left.superseded) - Number(right.superseded) ||
         Date.parse(right.createdAt) - Date.parse(left.createdAt),
     )[0];

@@ -1,4 +1,4 @@
-import type {DateWindow, Deadline, WindowOverlap} from '@keelmark/core';
+import type {DateWindow, Deadline, ShipAlert, WindowOverlap} from '@keelmark/core';
 import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
@@ -16,7 +16,12 @@ import {Text} from '../Text/Text';
 import {Touchable} from '../Touchable/Touchable';
 import {DeadlineSheet} from './DeadlineSheet';
 import {TimelineAxis, TimelineLegend} from './TimelineAxis';
-import {createTimelineScale, TIMELINE_SPANS, type TimelineSpan} from './timelineScale';
+import {
+  createTimelineScale,
+  findDeadlinesNear,
+  TIMELINE_SPANS,
+  type TimelineSpan,
+} from './timelineScale';
 import {TimelineTrack} from './TimelineTrack';
 
 export interface TimelineRow<Item> {
@@ -24,6 +29,7 @@ export interface TimelineRow<Item> {
   title: string;
   caption: string;
   badge: ReactNode;
+  alerts?: readonly ShipAlert[];
   deadlines: readonly Item[];
   overlaps: readonly WindowOverlap[];
   /** Windows that the cycle implies after the recorded one. */
@@ -66,17 +72,10 @@ export function Timeline<Item extends Deadline>({
 
   /** Opens the deadline under the finger, or offers a choice when that is not exactly one. */
   function handlePress(row: TimelineRow<Item>, pageX: number): void {
-    const getPageX = (date: string) => left + scale.getFraction(date) * width;
-    const tolerance = LAYOUT.touchTarget / 4;
-    const isTouched = (start: string | null, end: string | null) =>
-      start !== null &&
-      end !== null &&
-      getPageX(start) - tolerance <= pageX &&
-      pageX <= getPageX(end) + tolerance;
-    const touched = row.deadlines.filter(
-      ({dueDate, windowStart, windowEnd}) =>
-        isTouched(dueDate, dueDate) || isTouched(windowStart, windowEnd),
-    );
+    const touched = findDeadlinesNear(scale, row.deadlines, {
+      fraction: (pageX - left) / width,
+      tolerance: LAYOUT.touchTarget / 4 / width,
+    });
     const [first, ...others] = touched.length > 0 ? touched : row.deadlines;
     if (first && others.length === 0) {
       onOpen(first);
@@ -101,6 +100,11 @@ export function Timeline<Item extends Deadline>({
             {row.title}
           </Text>
           <Text variant="small">{row.caption}</Text>
+          {row.alerts?.map(alert => (
+            <Text key={alert} variant="smallMedium" color="red">
+              {t(`enums.alert.${alert}`)}
+            </Text>
+          ))}
         </Box>
         {row.badge}
       </Row>

@@ -59,3 +59,21 @@ export function createTimelineScale(
     getFraction: date => Math.min(1, Math.max(0, countDaysBetween(start, date) / dayCount)),
   };
 }
+
+/** The deadlines whose mark or window is drawn within `tolerance` of the position `fraction`. */
+export function findDeadlinesNear<Item extends Deadline>(
+  scale: TimelineScale,
+  deadlines: readonly Item[],
+  {fraction, tolerance}: {fraction: number; tolerance: number},
+): Item[] {
+  const isNear = (start: CalendarDate | null, end: CalendarDate | null) =>
+    start !== null &&
+    end !== null &&
+    start <= scale.end &&
+    scale.getFraction(start) - tolerance <= fraction &&
+    fraction <= scale.getFraction(end) + tolerance;
+  return deadlines.filter(
+    ({dueDate, windowStart, windowEnd}) =>
+      isNear(dueDate, dueDate) || isNear(windowStart, windowEnd),
+  );
+}

@@ -16,6 +16,8 @@ export const planning = {
     dateLabel: 'Day to check',
     dateHint: 'For example, the next arrival.',
     pastDate: 'Choose a day after today',
+    invalidDate: 'Enter a real date as YYYY-MM-DD',
+    undatedShips: 'No due dates recorded, so not checked: {{names}}',
     inMonths_one: '+{{count, number}} month',
     inMonths_other: '+{{count, number}} months',
     banner: 'Forecast for {{date, day}}, if nothing is done. This is not today’s status.',
@@ -48,6 +50,9 @@ export const planning = {
     noMatch: 'No match',
     noMatchHint:
       'This file is not identical to any of the society’s copies for this ship. A scan, a printout or a file that was saved again will not match either, so compare it by eye with “View copy”.',
+    confirming: 'Checking with the society for changes…',
+    unconfirmed:
+      'Compared with the records saved on this device. A copy issued, or a status changed, since their last update is not known here.',
     openCertificate: 'Open certificate',
   },
 } as const;

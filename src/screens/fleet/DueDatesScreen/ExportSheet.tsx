@@ -42,7 +42,7 @@ export function ExportSheet({filter, itemCount, onClose}: ExportSheetProps) {
             title={t(`planning.export.formats.${format}.title`)}
             subtitle={t(`planning.export.formats.${format}.hint`)}
             accessory={isPending && variables === format && <Spinner />}
-            onPress={isOffline || isPending ? undefined : () => mutate(format)}
+            onPress={isPending ? undefined : () => mutate(format)}
           />
         ))}
       </RowGroup>

@@ -3,6 +3,7 @@ import {
   getDueState,
   getWorstState,
   groupBy,
+  listShipAlerts,
   type FleetDeadline,
 } from '@keelmark/core';
 import {useMemo, type ComponentProps} from 'react';
@@ -10,6 +11,7 @@ import {useTranslation} from 'react-i18next';
 
 import {StateBadge} from '@components/StateBadge/StateBadge';
 import {Timeline} from '@components/Timeline/Timeline';
+import {useFleet} from '@domain/fleet/useCases/useFleet';
 import {describeOverlap} from '@i18n/describeDeadline';
 import {useToday} from '@store/clockStore';
 
@@ -17,6 +19,11 @@ import {useToday} from '@store/clockStore';
 export function FleetTimeline(props: Omit<ComponentProps<typeof Timeline<FleetDeadline>>, 'rows'>) {
   const {t} = useTranslation();
   const today = useToday();
+  const ships = useFleet().data;
+  const alertsByShipId = useMemo(
+    () => new Map(ships?.map(ship => [ship.id, listShipAlerts(ship, today)])),
+    [ships, today],
+  );
 
   const rows = useMemo(
     () =>
@@ -27,6 +34,7 @@ export function FleetTimeline(props: Omit<ComponentProps<typeof Timeline<FleetDe
           id,
           deadlines,
           overlaps,
+          alerts: alertsByShipId.get(id),
           title: deadlines[0].shipName,
           caption: [nextDue, ...overlaps.slice(0, 1).map(describeOverlap)].join('\n'),
           badge: (
@@ -39,7 +47,7 @@ export function FleetTimeline(props: Omit<ComponentProps<typeof Timeline<FleetDe
           ),
         };
       }),
-    [props.deadlines, today, t],
+    [props.deadlines, alertsByShipId, today, t],
   );
 
   return <Timeline {...props} rows={rows} />;

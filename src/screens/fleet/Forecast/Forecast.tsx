@@ -64,6 +64,12 @@ export function Forecast({
           message={`${t(`enums.alert.${alert}`)}: ${listNames(ships)}`}
         />
       ))}
+      {forecast.undatedShips.length > 0 && (
+        <Notice
+          tone="grey"
+          message={t('planning.forecast.undatedShips', {names: listNames(forecast.undatedShips)})}
+        />
+      )}
     </>
   );
 

@@ -28,6 +28,7 @@ export function useForecast(data: ForecastData | undefined) {
   const [dateText, setDateText] = useState('');
   const typedDate = parseDateText(dateText);
   const date = typedDate && typedDate > today ? typedDate : undefined;
+  const dateProblem = t(`planning.forecast.${typedDate ? 'pastDate' : 'invalidDate'}`);
   const {deadlines = [], ships = []} = data ?? {};
 
   const needsAttention = (deadline: Deadline, day: string) =>
@@ -41,10 +42,10 @@ export function useForecast(data: ForecastData | undefined) {
     date,
     dateText,
     setDateText,
-    dateError:
-      dateText.length >= 'YYYY-MM-DD'.length && !date ? t('planning.forecast.pastDate') : undefined,
+    dateError: dateText.length >= 'YYYY-MM-DD'.length && !date ? dateProblem : undefined,
     deadlines: date ? deadlines.filter(deadline => needsAttention(deadline, date)) : [],
     shipsByAlert: groupBy(alerts, ({alert}) => alert),
+    undatedShips: date ? ships.filter(({earliestDueDate}) => earliestDueDate === null) : [],
     openDeadline: (deadline: ShipDeadline) => linkTo(getDeadlineLink(deadline.shipId, deadline)),
   };
 }

@@ -30,6 +30,12 @@ export function VerifyCopyScreen({route}: RouteProps<'VerifyCopy'>) {
             />
             {error && <Notice tone="red" message={describeError(error)} />}
             {file && <ChosenFile file={file} />}
+            {file && resource.failure !== null && (
+              <Notice tone="amber" icon="cloud-off" message={t('planning.verify.unconfirmed')} />
+            )}
+            {file && resource.failure === null && resource.isFetching && (
+              <Notice tone="amber" icon="refresh" message={t('planning.verify.confirming')} />
+            )}
             {file && <Verdict shipId={shipId} match={match} />}
           </>
         )}
