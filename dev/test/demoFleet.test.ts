@@ -13,6 +13,7 @@ import {
   type Role,
   type ShipStatus,
 } from '@keelmark/core';
+import pg from 'pg';
 import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 
 import {LOOKUP_IMO_NUMBER} from '../demo/data/skarvenShips';
@@ -37,6 +38,15 @@ describe.each([
 
   test.each(ROLES)('has a login for the role %s', async role => {
     expect((await signInAs(role)).session.profile.role).toBe(role);
+  });
+
+  test('queues no mail but the invitations', async () => {
+    const client = new pg.Client(backend.settings.DATABASE_URL);
+    await client.connect();
+    const {rows} = await client
+      .query(`select distinct data->>'kind' as kind from pgboss.job where name = 'mail'`)
+      .finally(() => client.end());
+    expect(rows).toEqual([{kind: 'code'}]);
   });
 
   test('puts each ship in its intended state', async () => {

@@ -129,7 +129,7 @@ describe('/openapi.json', () => {
 
   test('has schemas that the real responses satisfy', async () => {
     const jsonReads = routes.filter(
-      ({method, url}) => method === 'GET' && !/health|file|openapi/.test(url),
+      ({method, url}) => method === 'GET' && !/health|file|\.\w+$/.test(url),
     );
     for (const route of jsonReads) {
       const path = route.url.replace(':id', records[route.recordKind]?.id ?? randomUUID());
@@ -155,6 +155,8 @@ describe('/openapi.json', () => {
     ['/documents/:id/file', ['application/pdf', 'text/markdown']],
     ['/attachments/:id/file', ['application/pdf', 'image/jpeg', 'image/png']],
     ['/attachments/:id/thumbnail', ['image/jpeg']],
+    ['/ships/:id/status.pdf', ['application/pdf']],
+    ['/fleet/due.ics', ['text/calendar']],
   ])('gives the media types of %s', (url, expected) => {
     expect(Object.keys(getOperation({method: 'GET', url}).responses[200].content)).toEqual(
       expected,

@@ -59,6 +59,8 @@ describe('a password', () => {
       flagCode: null,
       reminderDays: 30,
       remindersOn: false,
+      publishMailOn: true,
+      weeklyMailOn: false,
     });
   });
 

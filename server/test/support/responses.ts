@@ -1,6 +1,23 @@
-/** Sends a request, and returns its status, its ETag and its body, parsed when it is JSON. */
+import {readPdfText, readXlsxXml} from './fileReaders';
+
+/** Generated files are compressed or timestamped, so tests search and compare their text. */
+const TEXT_EXTRACTORS = {
+  'status.pdf': readPdfText,
+  'due.xlsx': readXlsxXml,
+  'due.ics': bytes => bytes.toString().replace(/^DTSTAMP:.*/gm, ''),
+};
+
+/**
+ * Sends a request, and returns its status, its ETag and its body, parsed when it is JSON. For a
+ * generated file, returns its status and its text.
+ */
 export async function fetchResult(client, method, path, body?, headers?) {
   const response = await client.send(method, path, body, headers);
+  const extractText = TEXT_EXTRACTORS[new URL(response.url).pathname.split('/').at(-1)];
+  if (extractText && method === 'GET' && response.ok) {
+    const bytes = Buffer.from(await response.arrayBuffer());
+    return {status: response.status, body: await extractText(bytes)};
+  }
   const text = await response.text();
   const isJson = text !== '' && response.headers.get('content-type')?.includes('json');
   return {
