@@ -2,6 +2,7 @@ import {sql} from 'kysely';
 
 import {SESSION_IDLE_LIFETIME} from './accounts/sessions';
 import {addToNow} from './database/expressions';
+import {isFileReferenced} from './files/fileReferences';
 import {queueWeeklyMails} from './mail/weeklyMail';
 import type {Services} from './services';
 
@@ -30,4 +31,5 @@ export async function runMaintenance(services: Services): Promise<void> {
     .where('supersededAt', '<', addToNow(`-${SESSION_IDLE_LIFETIME}`))
     .execute();
   await fileStore.sweepTemporaryFiles();
+  await fileStore.completeDeferredRemovals(fileKey => isFileReferenced(database, fileKey));
 }
