@@ -8,6 +8,15 @@ const UNIQUE_VIOLATION = '23505';
 const TRANSIENT_STATE = /^(08|40|53|55|57)/;
 /** The driver reports a lost or unobtainable connection only through these messages. */
 const CONNECTION_MESSAGE = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
+const NETWORK_ERROR_CODES = [
+  'ECONNREFUSED',
+  'ECONNRESET',
+  'EPIPE',
+  'ETIMEDOUT',
+  'EHOSTUNREACH',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+];
 
 export const CONSTRAINT_CONFLICTS: Record<string, [field: string, message: string]> = {
   companies_name_key: ['name', 'A company with this name already exists'],
@@ -28,10 +37,14 @@ export function isForeignKeyViolation(error: unknown): error is pg.DatabaseError
   return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;
 }
 
-export function isDatabaseUnavailable(error: Error): boolean {
+/** A request uses no other socket, so any network error concerns the database. */
+export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
+  const {code = '', syscall, message} = error;
   return error instanceof pg.DatabaseError
-    ? TRANSIENT_STATE.test(error.code ?? '')
-    : CONNECTION_MESSAGE.test(error.message);
+    ? TRANSIENT_STATE.test(code)
+    : syscall === 'connect' ||
+        NETWORK_ERROR_CODES.includes(code) ||
+        CONNECTION_MESSAGE.test(message);
 }
 
 /** Translates a constraint violation that the caller's input caused; null for any other error. */

@@ -7,7 +7,6 @@ import {ApiError, createFieldError} from './apiError';
 
 const MAX_REPORTED_FIELDS = 50;
 const CLIENT_ERROR_CODES: Record<number, ErrorCode> = {413: 'too_large', 415: 'unsupported_type'};
-const NETWORK_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 'ENOTFOUND'];
 
 function translateZodError({issues}: z.ZodError): ApiError {
   const entries = issues.flatMap((issue): [string, string][] =>
@@ -29,9 +28,7 @@ export function translateError(error: FastifyError): ApiError {
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return new ApiError(CLIENT_ERROR_CODES[error.statusCode] ?? 'invalid', error.message);
   }
-  const isSocketError =
-    NETWORK_ERROR_CODES.includes(error.code) || ('syscall' in error && error.syscall === 'connect');
-  if (isSocketError || isDatabaseUnavailable(error)) {
+  if (isDatabaseUnavailable(error)) {
     return new ApiError('unavailable', 'The database is unavailable. Try again shortly');
   }
   if ('syscall' in error) {

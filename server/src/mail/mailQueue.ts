@@ -5,6 +5,7 @@ import PgBoss from 'pg-boss';
 import type {Database} from '../database/connection';
 import {acquireTransactionLock} from '../database/expressions';
 import type {CodePurpose} from '../database/tables';
+import {startMailWorker} from './mailWorker';
 
 /**
  * A job names what to send, and its message is composed at delivery. So the queue stores no code,
@@ -22,6 +23,7 @@ const RETENTION_MINUTES = 30 * 24 * 60;
 /** A queue in PostgreSQL that retries each job until it is delivered, for up to 30 days. */
 export class MailQueue {
   private readonly boss: PgBoss;
+  private stopWorker?: () => Promise<void>;
 
   constructor(
     databaseUrl: string,
@@ -46,23 +48,8 @@ export class MailQueue {
       });
     });
 
-    const workerId = await this.boss.work<MailJob>(
-      QUEUE_NAME,
-      {pollingIntervalSeconds: 0.5},
-      async jobs => {
-        for (const job of jobs) {
-          await deliver(job.data).catch((error: unknown) => {
-            this.logger.warn(
-              {jobId: job.id},
-              `Mail delivery failed and will be retried: ${String(error)}`,
-            );
-            throw error;
-          });
-        }
-        // Skips the polling interval while there is a backlog.
-        this.boss.notifyWorker(workerId);
-      },
-    );
+    const {boss, logger} = this;
+    this.stopWorker = startMailWorker({boss, queueName: QUEUE_NAME, deliver, logger});
   }
 
   /** Adds `jobs` through `database`; in a transaction, they exist only if it commits. */
@@ -74,7 +61,8 @@ export class MailQueue {
     );
   }
 
-  stop(): Promise<void> {
-    return this.boss.stop();
+  async stop(): Promise<void> {
+    await this.stopWorker?.();
+    await this.boss.stop();
   }
 }
