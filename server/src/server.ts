@@ -52,6 +52,8 @@ export async function startServer(
 
   async function stop(): Promise<void> {
     clearInterval(maintenanceTimer);
+    // `close` ends only the connections that are idle now, and waits for the others to time out.
+    api.server.keepAliveTimeout = 1;
     await api.close();
     await mailQueue.stop();
     await database.destroy();

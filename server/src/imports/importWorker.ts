@@ -41,5 +41,7 @@ async function buildReply(job: ImportJob): Promise<ImportJobReply> {
 
 // The server disconnects once it has the reply. If it dies sooner, exiting rolls the import back.
 process.once('disconnect', () => process.exit());
+// A signal to the server's process group must not end an import that the server is waiting for.
+process.on('SIGTERM', () => undefined).on('SIGINT', () => undefined);
 const [job] = (await once(process, 'message')) as [ImportJob];
 process.send?.(await buildReply(job));
