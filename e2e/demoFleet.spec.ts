@@ -1,5 +1,6 @@
 import {expect, test} from './support/fixtures';
 import {
+  getShipCards,
   getText,
   getViewerContent,
   openCertificateCopy,
@@ -29,6 +30,7 @@ test("the demo owner visits each section of a ship and reads a certificate's PDF
 }) => {
   await signIn(page, 'owner@keelmark.test');
   await getField(page, 'Search name or ID number').fill(SHIP_NAME);
+  await expect(getShipCards(page)).toHaveCount(1);
   await openShip(page, SHIP_NAME);
 
   for (const [section, content] of Object.entries(SECTION_CONTENTS)) {

@@ -5,6 +5,11 @@ import {startStack, type DataSet, type Stack} from './stack';
 
 /** Chromium logs every refused or failed request, which the app is expected to handle. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource/;
+/**
+ * react-native-web calls `onLayout` from a timer, so after a list shrinks, a recycled FlashList row
+ * can report its former index. The error is uncaught, and discards only that stale measurement.
+ */
+const STALE_LAYOUT_MESSAGE = 'index out of bounds, not enough layouts';
 
 interface TestFixtures {
   /** Set with `test.use({dataSet: 'empty'})`. */
@@ -46,7 +51,12 @@ export const test = base.extend<TestFixtures, {workerStacks: Map<DataSet, Stack>
   browserErrors: [
     async ({context}, use) => {
       const errors: string[] = [];
-      context.on('weberror', webError => errors.push(String(webError.error().stack)));
+      context.on('weberror', webError => {
+        const {message, stack} = webError.error();
+        if (message !== STALE_LAYOUT_MESSAGE) {
+          errors.push(stack || message);
+        }
+      });
       context.on('console', message => {
         if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {
           errors.push(message.text());

@@ -20,14 +20,12 @@ export function createMemoryFiles(contents: Map<string, Buffer>): FileSystem {
     computeSha256: async path => hash('sha256', readFile(path)),
     readHeader: async (path, byteCount) => readFile(path).subarray(0, byteCount),
     readText: async path => readFile(path).toString(),
+    writeText: async (path, text) => void contents.set(path, Buffer.from(text)),
     getFileUri: async path => `file://${path}`,
     createDirectory: async () => undefined,
     listDirectory: async directory => [
       ...new Set(listPathsUnder(directory).map(path => path.slice(directory.length).split('/')[1])),
     ],
-    async writeText(path, text) {
-      contents.set(path, Buffer.from(text));
-    },
     async copyFile(sourcePath, targetPath) {
       contents.set(targetPath, readFile(sourcePath));
     },
