@@ -13,7 +13,8 @@ export interface ImportField {
   name: string;
   /** The column heading in the template. */
   heading: string;
-  type: 'imoNumber' | 'text' | 'integer' | 'date' | 'flag' | 'boolean' | 'enum';
+  /** A `reference` is text, except that a spreadsheet's formatting of a number is removed. */
+  type: 'imoNumber' | 'text' | 'reference' | 'integer' | 'date' | 'flag' | 'boolean' | 'enum';
   enumValues?: readonly string[];
   /** True when no row can be matched to a record without this field. */
   isRequired?: boolean;
@@ -84,7 +85,7 @@ export const IMPORT_FIELDS: Record<ImportKind, readonly ImportField[]> = {
   ],
   recommendations: [
     IMO_NUMBER,
-    {name: 'number', heading: 'Number', type: 'text', isRequired: true},
+    {name: 'number', heading: 'Number', type: 'reference', isRequired: true},
     {name: 'kind', heading: 'Kind', type: 'enum', enumValues: RECOMMENDATION_KINDS},
     {name: 'text', heading: 'Text', type: 'text'},
     {name: 'imposedDate', heading: 'Date imposed', type: 'date'},
@@ -93,3 +94,8 @@ export const IMPORT_FIELDS: Record<ImportKind, readonly ImportField[]> = {
     {name: 'clearedDate', heading: 'Date cleared', type: 'date'},
   ],
 };
+
+/** The header row, and an empty row that ends the header's line. */
+export function listTemplateRows(kind: ImportKind): string[][] {
+  return [IMPORT_FIELDS[kind].map(({heading}) => heading), []];
+}

@@ -8,9 +8,6 @@ import {formatImportResult} from './importOutput';
 import {runCommand} from './runCommand';
 import {runOnDatabase} from './runOnDatabase';
 
-/** Tells a scheduled job that the good rows went in and others did not. */
-const REJECTED_ROWS_EXIT_CODE = 2;
-
 const USAGE = `Usage: npm run import -- KIND FILE [options]
 KIND is one of: ${IMPORT_KINDS.join(', ')}. FILE is CSV or XLSX.
   --dry-run             report what would happen, and change nothing
@@ -68,7 +65,4 @@ await runCommand(async () => {
     importFile(database, {content, options, actorId: null}),
   );
   console.log(printsJson ? JSON.stringify(result) : formatImportResult(result, options));
-  if (result.rejected.length > 0) {
-    process.exitCode = REJECTED_ROWS_EXIT_CODE;
-  }
 });

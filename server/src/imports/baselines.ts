@@ -5,8 +5,8 @@ import type {Database} from '../database/connection';
 import {isAnyOf} from '../database/expressions';
 import type {Tables} from '../database/tables';
 import type {Entity} from '../records/entities';
-import {pickValues} from './recordPlan';
-import {quoteValue, RowError, type RowValues} from './rows';
+import {pickValues, type StoredValues} from './recordPlan';
+import {quoteValue, RowError} from './rows';
 
 /** The values that imports last wrote to a record or found equal in it. It outlives the record. */
 export type Baseline = Tables['import_baselines'];
@@ -43,7 +43,7 @@ export async function upsertBaselines(
 export function findConflict(
   record: object,
   baseline: Baseline | undefined,
-  values: RowValues,
+  values: StoredValues,
   changedFields: readonly string[],
 ): RowError | null {
   const baselineValues = baseline?.fields ?? {};

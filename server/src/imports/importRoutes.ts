@@ -1,11 +1,11 @@
 import {
   formatCsv,
   idSchema,
-  IMPORT_FIELDS,
   importLayoutSchema,
   importOptionsSchema,
   importProgressSchema,
   importResultSchema,
+  listTemplateRows,
   MAX_IMPORT_BYTES,
   type ImportOptions,
 } from '@keelmark/core';
@@ -89,7 +89,7 @@ export function addImportRoutes(api: Api): void {
       void reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', contentDisposition(`${kind}.csv`));
-      return formatCsv([IMPORT_FIELDS[kind].map(({heading}) => heading), []]);
+      return formatCsv(listTemplateRows(kind));
     },
   });
 }

@@ -47,8 +47,14 @@ function readImportTable(content: Buffer, options: ImportOptions): Promise<Table
 
 /** Lists the columns that have a heading or a value, each with its first value. */
 function describeColumns({header, rows}: Table): ImportLayout['headings'] {
+  const examples: string[] = [];
+  for (const {cells} of rows) {
+    cells.forEach((cell, index) => {
+      examples[index] ||= cell;
+    });
+  }
   return listHeadings(header.cells).flatMap((heading, index) => {
-    const example = rows.find(({cells}) => cells[index])?.cells[index] ?? '';
+    const example = examples[index] ?? '';
     return example || header.cells[index] ? [{heading, example}] : [];
   });
 }

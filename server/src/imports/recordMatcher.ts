@@ -27,6 +27,8 @@ export interface MatchRules<Name extends Entity> {
   trackedFields: readonly string[];
   /** For a new record only. */
   defaults?: RowValues;
+  /** The stored fields that contradict a row's `values`, and that the row therefore erases. */
+  listErasedFields?: (values: RowValues) => string[];
 }
 
 export interface RecordMatcher<Name extends Entity> {
@@ -54,7 +56,7 @@ export function validateRow<Output>(schema: z.ZodType<Output>, values: object): 
 /** Loads the records and baselines of `shipIds`, against which rows are then matched. */
 export async function loadMatcher<Name extends Entity>(
   {writer: {transaction}, options}: ImportContext,
-  {entity, schema, keyFields, trackedFields, defaults}: MatchRules<Name>,
+  {entity, schema, keyFields, trackedFields, defaults, listErasedFields}: MatchRules<Name>,
   shipIds: readonly string[],
 ): Promise<RecordMatcher<Name>> {
   const fields = [...keyFields, ...trackedFields];
@@ -98,7 +100,11 @@ export async function loadMatcher<Name extends Entity>(
   function planUpdate(shipId: string, record: StoredRecord<Name>, rowValues: RowValues) {
     // A key that differs only in case or spacing keeps its stored spelling.
     const isSameKey = getNaturalKey(record, keyFields) === getNaturalKey(rowValues, keyFields);
-    const values = {...rowValues, ...(isSameKey && (pickValues(record, keyFields) as RowValues))};
+    const values = {
+      ...rowValues,
+      ...(isSameKey && pickValues(record, keyFields)),
+      ...pickValues({}, listErasedFields?.(rowValues) ?? []),
+    };
     const changedFields = listChangedFields(record, values);
     let isOverwrite = false;
     if (changedFields.length > 0) {

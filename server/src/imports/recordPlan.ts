@@ -1,9 +1,9 @@
 import {pickFields} from '../audit/auditEntries';
 import type {Entity, StoredRecord} from '../records/entities';
-import type {FieldValue, RowValues} from './rows';
+import type {FieldValue} from './rows';
 
 /** Values by field name, with null for an empty field. */
-type StoredValues = Record<string, FieldValue | null>;
+export type StoredValues = Record<string, FieldValue | null>;
 
 /** How one row creates, updates or confirms one record. */
 export interface RecordPlan<Name extends Entity = Entity> {
@@ -11,7 +11,7 @@ export interface RecordPlan<Name extends Entity = Entity> {
   shipId: string;
   /** Undefined when the row creates the record. */
   record: StoredRecord<Name> | undefined;
-  values: RowValues;
+  values: StoredValues;
   changedFields: string[];
   /** True when the row is a conflict that the import was asked to overwrite. */
   isOverwrite: boolean;

@@ -36,12 +36,20 @@ export function quoteValue(value: FieldValue): string {
   return `"${text.slice(0, MAX_QUOTED_LENGTH)}${text.length > MAX_QUOTED_LENGTH ? '…' : ''}"`;
 }
 
-/** Names and titles match regardless of case and spacing. */
+/** Names, titles and codes match regardless of case, spacing, typography and a trailing ".0". */
 export function normalizeName(value: FieldValue): string {
-  return String(value)
-    .normalize()
-    .replace(/\s{2,}|[^\S ]/g, ' ')
-    .toLowerCase();
+  const text = String(value).toLowerCase();
+  // Most names are printable ASCII with single spaces, and this runs several times for each row.
+  if (!/[^ -~]| {2}|\.0$/.test(text)) {
+    return text;
+  }
+  return text
+    .normalize('NFKC')
+    .replace(/\s+/g, ' ')
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/\p{Dash}/gu, '-')
+    .replace(/^(\d+)\.0$/, '$1');
 }
 
 /** Headings and keywords also match regardless of punctuation. */

@@ -9,7 +9,7 @@ import {moveSurveysToRenewals} from '../../certificates/certificateService';
 import type {StoredRecord} from '../../records/entities';
 import type {BatchImporter} from '../batches';
 import type {NoticeCode} from '../importReport';
-import {listCreations, listUpdates, type RecordPlan} from '../recordPlan';
+import {listCreations, listUpdates, type RecordPlan, type StoredValues} from '../recordPlan';
 import {normalizeName, RowError, type RowValues} from '../rows';
 import {planShipRecords, type ShipRecordRules} from './shipRecords';
 
@@ -103,7 +103,7 @@ export const importCertificates: BatchImporter = async (context, rows) => {
       normalizeName(title),
     );
     const seriesByTitle = new Map<string, CertificateSeries>();
-    function getSeries(values: RowValues): CertificateSeries {
+    function getSeries(values: StoredValues): CertificateSeries {
       const title = normalizeName(values.title ?? '');
       const series =
         seriesByTitle.get(title) ??

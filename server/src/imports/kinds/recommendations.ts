@@ -1,23 +1,18 @@
 import {createRecommendationSchema} from '@keelmark/core';
-import {z} from 'zod';
 
 import type {BatchImporter} from '../batches';
 import {listCreations, listUpdates} from '../recordPlan';
-import {normalizeName, RowError, type RowValues} from '../rows';
+import {normalizeName, RowError} from '../rows';
 import {planShipRecords, type ShipRecordRules} from './shipRecords';
-
-/** An open item has no date cleared, so reopening one removes the stored date. */
-function applyReopening(values: RowValues) {
-  return {...values, ...(values.status === 'open' && {clearedDate: null})};
-}
 
 const RULES: ShipRecordRules<'recommendation'> = {
   entity: 'recommendation',
-  schema: z.preprocess(applyReopening, createRecommendationSchema),
+  schema: createRecommendationSchema,
   labelField: 'number',
   keyFields: ['kind', 'number'],
   trackedFields: ['text', 'imposedDate', 'dueDate', 'status', 'clearedDate'],
   defaults: {status: 'open'},
+  listErasedFields: ({status}) => (status === 'open' ? ['clearedDate'] : []),
 };
 
 export const importRecommendations: BatchImporter = async (context, rows) => {
@@ -44,8 +39,5 @@ export const importRecommendations: BatchImporter = async (context, rows) => {
     },
   }));
   await context.writer.insertRecords('recommendation', listCreations(plans));
-  await context.writer.updateRecords(
-    'recommendation',
-    listUpdates(plans).map(({record, values}) => ({record, values: applyReopening(values)})),
-  );
+  await context.writer.updateRecords('recommendation', listUpdates(plans));
 };

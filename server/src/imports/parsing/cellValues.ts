@@ -15,8 +15,11 @@ const FALSE_FLAG = /\sfalse$/i;
 const WHOLE_NUMBERS = [
   /^(\d{1,3}(?:[,\s'’]\d{3})+)(?:\.0+|,00?)?$/,
   /^(\d{1,3}(?:\.\d{3})+),00?$/,
+  /^(\d{1,3}(?:\.\d{3}){2,})$/,
   /^(\d+)(?:[.,]00?)?$/,
   /^(\d{4,})[.,]0+$/,
+  // An ID number in scientific notation that still has all seven digits.
+  /^(\d[.,]\d{6})e\+?0?6$/i,
 ];
 
 const SYNONYMS: Record<string, readonly string[]> = {
@@ -35,7 +38,8 @@ const SYNONYMS: Record<string, readonly string[]> = {
 
 function parseWholeNumber(cell: string): number | null {
   const digits = WHOLE_NUMBERS.map(pattern => pattern.exec(cell)?.[1]).find(Boolean);
-  return digits === undefined ? null : Number(digits.replace(/\D/g, ''));
+  const value = Number(digits?.replace(/\D/g, ''));
+  return Number.isSafeInteger(value) ? value : null;
 }
 
 /** Also accepts the number as a spreadsheet formats it, such as 9074729.0 or 9,074,729. */
@@ -52,13 +56,17 @@ function parseKeyword(cell: string, values: readonly string[]): string | null {
 interface CellParser {
   parse: (cell: string) => FieldValue | null;
   /** Follows the quoted cell when `parse` returns null. */
-  problem: string;
+  problem?: string;
 }
 
 function getParser({type, enumValues = []}: ImportField, dateOrder: DateOrder): CellParser {
   switch (type) {
     case 'text':
-      return {parse: cell => cell.normalize(), problem: 'is not text'};
+      return {parse: cell => cell.normalize().replaceAll('\u00a0', ' ')};
+    case 'reference':
+      return {
+        parse: cell => (cell.startsWith('0') ? cell : String(parseWholeNumber(cell) ?? cell)),
+      };
     case 'imoNumber':
       return {parse: parseImoCell, problem: 'is an invalid ID number'};
     case 'integer':
@@ -99,7 +107,7 @@ export function createCellReader(
   field: ImportField,
   dateOrder: DateOrder,
 ): (cell: string) => CellResult {
-  const {parse, problem} = getParser(field, dateOrder);
+  const {parse, problem = ''} = getParser(field, dateOrder);
   const isNumeric = field.type === 'date' || field.type === 'integer';
   return cell => {
     if (PLACEHOLDER.test(cell) || (isNumeric && NUMERIC_PLACEHOLDER.test(cell))) {

@@ -1,4 +1,4 @@
-import {IMPORT_FIELDS, type ImportField, type ImportOptions} from '@keelmark/core';
+import {groupBy, IMPORT_FIELDS, type ImportField, type ImportOptions} from '@keelmark/core';
 
 import {ApiError} from '../../http/apiError';
 import {normalizeName, quoteValue} from '../rows';
@@ -16,10 +16,9 @@ export function createOptionError(option: keyof ImportOptions, message: string):
 
 /** Names each column of a header row. A blank or repeated heading gets its column's position. */
 export function listHeadings(cells: readonly string[]): string[] {
-  const names = cells.map(normalizeName);
+  const cellsByName = groupBy(cells, normalizeName);
   return cells.map((cell, index) => {
-    const name = normalizeName(cell);
-    const isUnique = cell !== '' && names.indexOf(name) === names.lastIndexOf(name);
+    const isUnique = cell !== '' && cellsByName.get(normalizeName(cell))?.length === 1;
     return (isUnique ? cell : `${cell} (column ${index + 1})`).replace(/\s+/g, ' ').trim();
   });
 }

@@ -6,6 +6,7 @@ export const DELIMITERS = [',', ';', '\t'];
 
 /** Bounds the search for the header when a wrong delimiter leaves a quoted cell unclosed. */
 const MAX_PREVIEW_LENGTH = 1024 * 1024;
+const MAX_PREVIEW_ROW_COUNT = 1000;
 
 /** Returns the text of `content`, with every line ending as a line feed. */
 export function decodeCsv(content: Uint8Array): string {
@@ -29,7 +30,10 @@ function appendFilledRow(rows: SheetRow[], rowNumber: number, rawCells: string[]
 /** Parses the leading filled rows, and tolerates the errors that a wrong `delimiter` causes. */
 export function previewCsv(text: string, delimiter: string): SheetRow[] {
   const rows: SheetRow[] = [];
-  const {data} = Papa.parse<string[]>(text.slice(0, MAX_PREVIEW_LENGTH), {delimiter});
+  const {data} = Papa.parse<string[]>(text.slice(0, MAX_PREVIEW_LENGTH), {
+    delimiter,
+    preview: MAX_PREVIEW_ROW_COUNT,
+  });
   data.forEach((cells, index) => appendFilledRow(rows, index + 1, cells));
   return rows;
 }
