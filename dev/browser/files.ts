@@ -86,6 +86,8 @@ export const files: FileSystem = {
     return (await readFile(path)).text();
   },
 
+  writeText: (path, text) => writeFile(path, new Blob([text])),
+
   async createDirectory(path) {
     await getDirectoryHandle(path, {create: true});
   },

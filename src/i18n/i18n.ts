@@ -14,6 +14,7 @@ import {enums} from './en/enums';
 import {fields} from './en/fields';
 import {files} from './en/files';
 import {fleet} from './en/fleet';
+import {imports} from './en/imports';
 import {planning} from './en/planning';
 import {settings} from './en/settings';
 import {ship} from './en/ship';
@@ -27,6 +28,7 @@ const translation = {
   fields,
   files,
   fleet,
+  imports,
   planning,
   settings,
   ship,

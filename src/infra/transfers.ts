@@ -117,6 +117,7 @@ interface Upload<Body> extends TransferControls {
   /** Fields with no value are omitted. */
   fields: Record<string, string | null | undefined>;
   schema: z.ZodType<Body>;
+  stallTimeoutMs?: number;
 }
 
 export function uploadFile<Body>(
@@ -130,7 +131,7 @@ export function uploadFile<Body>(
   return api.runAuthorized(async headers => {
     const response = await superviseTransfer(
       account,
-      {...controls, stallTimeoutMs: UPLOAD_STALL_TIMEOUT_MS},
+      {stallTimeoutMs: UPLOAD_STALL_TIMEOUT_MS, ...controls},
       supervision =>
         device.transfers.uploadFile({
           ...supervision,

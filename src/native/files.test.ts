@@ -67,6 +67,12 @@ it('reads a range without leaving a temporary file', async () => {
   expect(await files.listDirectory(blobUtilDouble.fs.dirs.CacheDir)).toEqual([]);
 });
 
+it('replaces a file with UTF-8 text', async () => {
+  const path = writeTemporaryFile('list.csv', 'old content');
+  await files.writeText(path, 'Ålesund');
+  expect(await files.readText(path)).toBe('Ålesund');
+});
+
 it('percent-encodes file URIs', async () => {
   expect(await files.getFileUri('/cache/Hold #2 50%.jpg')).toBe(
     'file:///cache/Hold%20%232%2050%25.jpg',

@@ -69,6 +69,10 @@ export const files: FileSystem = {
 
   readText: path => fs.readFile(path, 'utf8') as Promise<string>,
 
+  async writeText(path, text) {
+    await fs.writeFile(path, text, 'utf8');
+  },
+
   async createDirectory(path) {
     try {
       await fs.mkdir(path);

@@ -12,6 +12,7 @@ import {ClassFormScreen} from '@screens/admin/ClassFormScreen/ClassFormScreen';
 import {CompanyFormScreen} from '@screens/admin/CompanyFormScreen/CompanyFormScreen';
 import {DocumentFormScreen} from '@screens/admin/DocumentFormScreen/DocumentFormScreen';
 import {GrantFormScreen} from '@screens/admin/GrantFormScreen/GrantFormScreen';
+import {ImportScreen} from '@screens/admin/ImportScreen/ImportScreen';
 import {ItemFormScreen} from '@screens/admin/ItemFormScreen/ItemFormScreen';
 import {LookupLogScreen} from '@screens/admin/LookupLogScreen/LookupLogScreen';
 import {OperationFormScreen} from '@screens/admin/OperationFormScreen/OperationFormScreen';
@@ -34,6 +35,7 @@ export const adminScreens = (
     <Stack.Screen name="AdminUsers" component={AdminUsersScreen} />
     <Stack.Screen name="AdminGrants" component={AdminGrantsScreen} />
     <Stack.Screen name="AdminDrafts" component={AdminDraftsScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="AuditLog" component={AuditLogScreen} />
     <Stack.Screen name="LookupLog" component={LookupLogScreen} />
     <Stack.Screen name="AdminShip" component={AdminShipScreen} />

@@ -13,6 +13,7 @@ const ADMIN_LINKS: Record<keyof AdminRoutes, string> = {
   AdminUsers: 'admin/users',
   AdminGrants: 'admin/grants',
   AdminDrafts: 'admin/drafts',
+  Import: 'admin/import',
   AuditLog: 'admin/changes',
   LookupLog: 'admin/lookups',
   AdminShip: 'admin/ships/:shipId',

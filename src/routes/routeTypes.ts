@@ -47,6 +47,7 @@ export type AdminRoutes = {
   AdminUsers: SearchParams | undefined;
   AdminGrants: SearchParams | undefined;
   AdminDrafts: undefined;
+  Import: undefined;
   AuditLog: LogParams | undefined;
   LookupLog: LogParams | undefined;
   AdminShip: {shipId: string};

@@ -15,6 +15,8 @@ export interface FileSystem {
   readHeader(path: string, byteCount: number): Promise<Uint8Array>;
   /** Decodes the file as UTF-8. */
   readText(path: string): Promise<string>;
+  /** Encodes `text` as UTF-8 and replaces an existing file. The parent directory must exist. */
+  writeText(path: string, text: string): Promise<void>;
   /** Creates missing parent directories, and succeeds when the directory exists. */
   createDirectory(path: string): Promise<void>;
   /** Resolves to the entry names; empty when the directory does not exist. */

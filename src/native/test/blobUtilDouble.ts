@@ -106,6 +106,8 @@ export const blobUtilDouble = {
     unlink: async (path: string) =>
       fs.rmSync(path, {recursive: true, force: Platform.OS === 'ios'}),
     readFile: async (path: string, encoding: 'utf8' | 'base64') => fs.readFileSync(path, encoding),
+    writeFile: async (path: string, text: string, encoding: 'utf8') =>
+      fs.writeFileSync(path, text, encoding),
     hash: async (path: string, algorithm: string) =>
       createHash(algorithm).update(fs.readFileSync(path)).digest('hex'),
     slice: async (path: string, targetPath: string, start: number, end: number) =>

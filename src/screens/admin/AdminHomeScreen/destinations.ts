@@ -9,6 +9,7 @@ export const DESTINATION_ICONS: Record<Destination, IconName> = {
   AdminCompanies: 'domain',
   AdminUsers: 'account-multiple',
   AdminGrants: 'key',
+  Import: 'database-import',
   AuditLog: 'history',
   LookupLog: 'shield-search',
 };
