@@ -1,7 +1,8 @@
-export {startSession} from './accounts/sessions';
+export {findCaller, startSession} from './accounts/sessions';
 export {runCommand} from './commands/runCommand';
 export {insertRows, type TableRow} from './database/bulkWrites';
-export {openDatabase, type Database} from './database/connection';
+export {createPool, openDatabase, wrapPool, type Database} from './database/connection';
+export {COMPRESSION_OPTIONS} from './http/api';
 export {rebuildReadModel} from './readModel/readModel';
 export {startServer, type RunningServer} from './server';
 export {loadEnvFile, type Settings} from './settings';

@@ -1,5 +1,5 @@
 import type {Profile, ShipReader} from '@keelmark/core';
-import {sql, type RawBuilder, type SqlBool} from 'kysely';
+import {sql, type Expression, type RawBuilder, type SqlBool} from 'kysely';
 
 import type {Database} from '../database/connection';
 
@@ -14,10 +14,13 @@ export interface Caller extends Reader {
   sessionId: string;
 }
 
+/** A `Reader` whose values may be the placeholders of a statement that is compiled once. */
+export type ReaderScope = Pick<Reader, 'role'> &
+  Record<Exclude<keyof Reader, 'role'>, string | null | Expression<string | null>>;
+
 type Condition = RawBuilder<SqlBool>;
 
 const ALWAYS: Condition = sql`true`;
-const NEVER: Condition = sql`false`;
 const IS_GRANT_ACTIVE = sql`(grants."expiresOn" is null or grants."expiresOn" >= current_date)`;
 const IS_INSPECTION_ACTIVE = sql`(inspections."expiresAt" > now() and ${hasPublishedData('inspections.shipId')})`;
 
@@ -29,28 +32,36 @@ function hasPublishedData(shipIdColumn: string): Condition {
   )`;
 }
 
-export function canReadShip(reader: Reader, shipIdColumn: string): Condition {
-  const shipId = sql.ref(shipIdColumn);
+/** A subquery for the ids of the ships that `reader` may read. An id may occur twice. */
+export function selectReadableShipIds(reader: ReaderScope): RawBuilder<string> {
   switch (reader.role) {
     case 'staff':
-      return ALWAYS;
+      return sql`(select s.id from ships s)`;
     case 'owner':
     case 'manager':
-      return sql`${shipId} in (
+      return sql`(
         select grants."shipId" from grants
-        where (grants."userId" = ${reader.userId} or grants."companyId" = ${reader.companyId})
-          and ${IS_GRANT_ACTIVE}
+        where grants."companyId" = ${reader.companyId} and ${IS_GRANT_ACTIVE}
+        union all
+        select grants."shipId" from grants
+        where grants."userId" = ${reader.userId} and ${IS_GRANT_ACTIVE}
       )`;
     case 'flag':
-      return sql`${shipId} in (select s.id from ships s where s."flagCode" = ${reader.flagCode})`;
+      return sql`(select s.id from ships s where s."flagCode" = ${reader.flagCode})`;
     case 'psc':
-      return sql`${shipId} in (
+      return sql`(
         select inspections."shipId" from inspections
         where inspections."userId" = ${reader.userId} and ${IS_INSPECTION_ACTIVE}
       )`;
     case null:
-      return NEVER;
+      return sql`(select null::uuid where false)`;
   }
+}
+
+export function canReadShip(reader: ReaderScope, shipIdColumn: string): Condition {
+  return reader.role === 'staff'
+    ? ALWAYS
+    : sql`${sql.ref(shipIdColumn)} in ${selectReadableShipIds(reader)}`;
 }
 
 /** A port state control officer finds any ship with published data; others only their own. */
@@ -59,12 +70,12 @@ export function canLookUpShip(reader: Reader, shipIdColumn: string): Condition {
 }
 
 /** Applies within a ship that passes `canReadShip`. */
-export function canReadDraft(reader: Reader, draftColumn: string): Condition {
+export function canReadDraft(reader: ReaderScope, draftColumn: string): Condition {
   return reader.role === 'staff' ? ALWAYS : sql`not ${sql.ref(draftColumn)}`;
 }
 
 /** Applies within a ship that passes `canReadShip`. */
-export function canReadAttachment(reader: Reader, companyIdColumn: string): Condition {
+export function canReadAttachment(reader: ReaderScope, companyIdColumn: string): Condition {
   return reader.role === 'staff' ? ALWAYS : sql`${sql.ref(companyIdColumn)} = ${reader.companyId}`;
 }
 

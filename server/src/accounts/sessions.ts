@@ -4,6 +4,7 @@ import {sql} from 'kysely';
 import type {Caller} from '../access/access';
 import type {Database} from '../database/connection';
 import {addToNow} from '../database/expressions';
+import {defineStatement} from '../database/statements';
 import {generateToken, hashSecret} from './secrets';
 
 const ACCESS_TOKEN_LIFETIME = '15 minutes';
@@ -13,16 +14,22 @@ const REUSE_GRACE_PERIOD = '5 minutes';
 
 const NOW = sql<string>`now()`;
 
-export function findCaller(database: Database, accessToken: string): Promise<Caller | undefined> {
-  return database
-    .selectFrom('access_tokens')
-    .innerJoin('sessions', 'sessions.id', 'access_tokens.sessionId')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['sessionId', 'userId', 'role', 'companyId', 'flagCode'])
-    .where('tokenHash', '=', hashSecret(accessToken))
-    .where('access_tokens.expiresAt', '>', NOW)
-    .where('users.active', 'is', true)
-    .executeTakeFirst();
+const findTokenHolder = defineStatement<null, {tokenHash: string}, Caller>(
+  (_, {tokenHash}) => sql`
+    select "sessionId", "userId", role, "companyId", "flagCode"
+    from access_tokens
+      join sessions on sessions.id = access_tokens."sessionId"
+      join users on users.id = sessions."userId"
+    where "tokenHash" = ${tokenHash} and access_tokens."expiresAt" > now() and users.active
+  `,
+);
+
+export async function findCaller(
+  database: Database,
+  accessToken: string,
+): Promise<Caller | undefined> {
+  const [caller] = await findTokenHolder(database, null, {tokenHash: hashSecret(accessToken)});
+  return caller;
 }
 
 export function getProfile(database: Database, userId: string): Promise<Profile> {

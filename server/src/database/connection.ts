@@ -33,7 +33,7 @@ function getStatementName(text: string): string | undefined {
   return statementNames.get(text);
 }
 
-export function openDatabase(databaseUrl: string): Database {
+export function createPool(databaseUrl: string): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
@@ -46,7 +46,10 @@ export function openDatabase(databaseUrl: string): Database {
   const ignoreError = () => undefined;
   pool.on('error', ignoreError);
   pool.on('connect', client => client.on('error', ignoreError));
+  return pool;
+}
 
+export function wrapPool(pool: pg.Pool): Database {
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect();
     const query = (text: string, values: unknown[]) =>
@@ -61,4 +64,8 @@ export function openDatabase(databaseUrl: string): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({pool: {connect, end: () => pool.end()}}),
   });
+}
+
+export function openDatabase(databaseUrl: string): Database {
+  return wrapPool(createPool(databaseUrl));
 }

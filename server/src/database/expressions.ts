@@ -1,4 +1,5 @@
 import {sql, type Expression, type RawBuilder, type SqlBool} from 'kysely';
+import type {z} from 'zod';
 
 import type {Database} from './connection';
 
@@ -12,7 +13,10 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<S
 }
 
 /** Case-insensitive substring match. `text` is literal: `%` and `_` are not wildcards. */
-export function containsText(column: string, text = ''): RawBuilder<SqlBool> {
+export function containsText(
+  column: string,
+  text: string | Expression<string> = '',
+): RawBuilder<SqlBool> {
   return text === ''
     ? sql<SqlBool>`true`
     : sql<SqlBool>`strpos(lower(${sql.ref(column)}), lower(${text})) > 0`;
@@ -24,6 +28,22 @@ export function matchesFilters(filters: Record<string, string | undefined>): Raw
     .filter(([, value]) => value !== undefined)
     .map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
   return sql<SqlBool>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
+}
+
+/**
+ * Wraps a parameter in a subquery. PostgreSQL then cannot use its value in estimates, so it keeps
+ * one plan for the prepared statement instead of planning every execution.
+ */
+export function hideFromPlanner<Value>(
+  parameter: Expression<Value>,
+  type: 'bigint' | 'date' | 'integer' | 'text' | 'uuid',
+): RawBuilder<Value> {
+  return sql`(select ${parameter}::${sql.raw(type)})`;
+}
+
+/** A select list of the columns that are named like the fields of `schema`. */
+export function listColumns(schema: z.ZodObject): RawBuilder<unknown> {
+  return sql.join(Object.keys(schema.shape).map(column => sql.id(column)));
 }
 
 /** The rows of `query` as a compact JSON array. */

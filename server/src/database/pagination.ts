@@ -1,5 +1,5 @@
 import type {Page, PageQuery} from '@keelmark/core';
-import {sql, type Expression, type SelectQueryBuilder, type SqlBool} from 'kysely';
+import {sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool} from 'kysely';
 import {z} from 'zod';
 
 import {createFieldError} from '../http/apiError';
@@ -17,7 +17,7 @@ export interface SortOrder {
   direction: 'asc' | 'desc';
 }
 
-function decodeCursor(cursor: string, {keys}: SortOrder): string[] {
+export function decodeCursor(cursor: string, {keys}: SortOrder): string[] {
   try {
     const json: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     const values = z.array(z.unknown()).length(keys.length).parse(json);
@@ -27,32 +27,43 @@ function decodeCursor(cursor: string, {keys}: SortOrder): string[] {
   }
 }
 
+export function encodeCursor(sortKey: string): string {
+  return Buffer.from(sortKey).toString('base64url');
+}
+
+/** A row's sort keys, as the text that `encodeCursor` takes. */
+export function selectSortKey({keys}: SortOrder): RawBuilder<string> {
+  return sql`json_build_array(${sql.join(keys.map(([key]) => sql`(${key})::text`))})::text`;
+}
+
+export function followsCursor(
+  {keys, direction}: SortOrder,
+  cursorValues: readonly unknown[],
+): RawBuilder<SqlBool> {
+  const operator = sql.raw(direction === 'asc' ? '>' : '<');
+  return sql`(${sql.join(keys.map(([key]) => key))}) ${operator} (${sql.join(cursorValues)})`;
+}
+
 /** Runs `query` for one page. A cursor encodes the sort keys of the previous page's last row. */
 export async function fetchPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   order: SortOrder,
   {cursor, limit}: PageQuery,
 ): Promise<Page<Row>> {
-  const keys = order.keys.map(([key]) => key);
   let pageQuery = query.limit(limit + 1);
-  for (const key of keys) {
+  for (const [key] of order.keys) {
     pageQuery = pageQuery.orderBy(key, order.direction);
   }
   if (cursor !== undefined) {
-    const operator = sql.raw(order.direction === 'asc' ? '>' : '<');
-    const values = decodeCursor(cursor, order);
-    pageQuery = pageQuery.where(
-      sql<SqlBool>`(${sql.join(keys)}) ${operator} (${sql.join(values)})`,
-    );
+    pageQuery = pageQuery.where(followsCursor(order, decodeCursor(cursor, order)));
   }
 
-  const sortKey = sql`json_build_array(${sql.join(keys.map(key => sql`(${key})::text`))})::text`;
-  const rows = (await pageQuery.select(sortKey.as('sortKey')).execute()) as (Row & {
+  const rows = (await pageQuery.select(selectSortKey(order).as('sortKey')).execute()) as (Row & {
     sortKey: string;
   })[];
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit).map(({sortKey, ...row}) => row as Row),
-    nextCursor: lastRow ? Buffer.from(lastRow.sortKey).toString('base64url') : null,
+    nextCursor: lastRow ? encodeCursor(lastRow.sortKey) : null,
   };
 }

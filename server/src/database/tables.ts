@@ -123,4 +123,5 @@ export interface Tables extends Views {
 
   deadlines: FleetDeadline;
   fleet_ships: Omit<FleetShip, 'inspection' | 'revision'> & {revision: string};
+  ship_statuses: {id: string; gzippedJson: Buffer};
 }

@@ -11,7 +11,7 @@ import {
 import type {FastifyReply} from 'fastify';
 
 import {describeFileResponse, setDownloadHeaders} from '../files/downloads';
-import {listFleetDeadlines} from '../fleet/fleetQueries';
+import {listFleetDeadlines} from '../fleet/deadlineQueries';
 import {ApiError} from '../http/apiError';
 import {idParamsSchema, type Api} from '../http/routeTypes';
 import {fetchShipStatus} from '../ships/shipQueries';

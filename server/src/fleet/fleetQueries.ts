@@ -1,22 +1,26 @@
 import {
-  addCalendarDays,
-  DUE_SOON_DAYS,
-  DUE_STATES,
+  fleetShipSchema,
   normalizeImoNumber,
-  type DueState,
-  type FleetDeadline,
-  type FleetDeadlineQuery,
   type FleetRecommendation,
   type FleetShip,
   type Page,
   type PageQuery,
   type SearchQuery,
 } from '@keelmark/core';
-import {sql, type SqlBool} from 'kysely';
+import {sql, type Expression, type SqlBool} from 'kysely';
 
-import {canReadShip, type Reader} from '../access/access';
+import {canReadShip, selectReadableShipIds, type Reader} from '../access/access';
+import {defineReaderStatement} from '../access/readerStatements';
 import type {Database} from '../database/connection';
-import {addToNow, containsText, isAnyOf} from '../database/expressions';
+import {addToNow, containsText} from '../database/expressions';
+import {
+  formatPageJson,
+  getPageValues,
+  selectPageJson,
+  selectPageRows,
+  type PageJson,
+  type PageValues,
+} from '../database/jsonPages';
 import {fetchPage, type SortOrder} from '../database/pagination';
 
 /** How long a ship stays among an officer's recent inspections. */
@@ -26,15 +30,6 @@ const BY_NAME: SortOrder = {
   keys: [
     [sql`lower(name)`, 'text'],
     [sql`id`, 'uuid'],
-  ],
-  direction: 'asc',
-};
-
-const BY_DUE_DATE: SortOrder = {
-  keys: [
-    [sql`"dueDate"`, 'date'],
-    [sql`"itemId"`, 'uuid'],
-    [sql`kind`, 'text'],
   ],
   direction: 'asc',
 };
@@ -59,12 +54,17 @@ const WITHHELD_STATUS = {
   openRecommendationCount: 0,
 };
 
-function selectMatchingShips(database: Database, searchText = '') {
-  const imoText = normalizeImoNumber(searchText) || searchText;
-  return database
-    .selectFrom('fleet_ships')
-    .selectAll('fleet_ships')
-    .where(eb => eb.or([containsText('name', searchText), containsText('imoNumber', imoText)]));
+interface SearchTexts<Text = string> {
+  nameText?: Text;
+  imoText?: Text;
+}
+
+function getSearchTexts({q}: SearchQuery): SearchTexts {
+  return q ? {nameText: q, imoText: normalizeImoNumber(q) || q} : {};
+}
+
+function matchesSearch({nameText, imoText}: SearchTexts<string | Expression<string>>) {
+  return sql<SqlBool>`(${containsText('name', nameText)} or ${containsText('imoNumber', imoText)})`;
 }
 
 async function listInspectedShips(
@@ -72,9 +72,12 @@ async function listInspectedShips(
   reader: Reader,
   query: SearchQuery,
 ): Promise<Page<FleetShip>> {
-  const ships = selectMatchingShips(database, query.q)
+  const ships = database
+    .selectFrom('fleet_ships')
+    .selectAll('fleet_ships')
     .innerJoin('inspections as own', 'own.shipId', 'fleet_ships.id')
     .select(['lookedUpAt', 'expiresAt', canReadShip(reader, 'fleet_ships.id').as('isReadable')])
+    .where(matchesSearch(getSearchTexts(query)))
     .where('own.userId', '=', reader.userId)
     .where('lookedUpAt', '>', addToNow(`-${INSPECTION_LISTING_PERIOD}`));
   const page = await fetchPage(ships, BY_NAME, query);
@@ -86,52 +89,29 @@ async function listInspectedShips(
   return {...page, items};
 }
 
-export function listFleet(
+const fetchFleetPage = defineReaderStatement<PageValues & SearchTexts, PageJson>(
+  (reader, {nameText, imoText, ...page}) => {
+    // As an array, the ids are looked up one by one, however many ships the register has.
+    const isReadable =
+      reader.role === 'staff' ? sql`true` : sql`id = any(array${selectReadableShipIds(reader)})`;
+    const ships = sql`
+      select *, null as inspection from fleet_ships
+      where ${isReadable} and ${matchesSearch({nameText, imoText})}
+    `;
+    return selectPageJson(selectPageRows(ships, BY_NAME, page), fleetShipSchema, BY_NAME, page);
+  },
+);
+
+export async function fetchFleetJson(
   database: Database,
   reader: Reader,
   query: SearchQuery,
-): Promise<Page<FleetShip>> {
+): Promise<string> {
   if (reader.role === 'psc') {
-    return listInspectedShips(database, reader, query);
+    return JSON.stringify(await listInspectedShips(database, reader, query));
   }
-  const ships = selectMatchingShips(database, query.q)
-    .select(sql<null>`null`.as('inspection'))
-    .where(canReadShip(reader, 'fleet_ships.id'));
-  return fetchPage(ships, BY_NAME, query);
-}
-
-/** The SQL form of `matchesDueState`, for filtering before pagination. A test holds the two equal. */
-function hasDueState(states: DueState[] | undefined, today: string | undefined) {
-  if (states === undefined || today === undefined) {
-    return sql<SqlBool>`true`;
-  }
-  const isInWindow = sql`coalesce(${today} between "windowStart" and "windowEnd", false)`;
-  const isValid = sql`coalesce("certificateStatus", 'valid') = 'valid'`;
-  const dueSoonEnd = addCalendarDays(today, DUE_SOON_DAYS);
-  const conditions = {
-    overdue: sql<SqlBool>`"dueDate" < ${today}`,
-    in_window: sql<SqlBool>`"dueDate" >= ${today} and ${isInWindow}`,
-    due_soon: sql<SqlBool>`"dueDate" between ${today} and ${dueSoonEnd} and not ${isInWindow}`,
-    ok: sql<SqlBool>`"dueDate" > ${dueSoonEnd} and not ${isInWindow} and ${isValid}`,
-  };
-  // Listed in a fixed order, which keeps the number of prepared statements bounded.
-  const chosen = DUE_STATES.filter(state => states.includes(state)).map(state => conditions[state]);
-  return sql<SqlBool>`(${sql.join(chosen, sql` or `)})`;
-}
-
-export function listFleetDeadlines(
-  database: Database,
-  reader: Reader,
-  query: FleetDeadlineQuery,
-): Promise<Page<FleetDeadline>> {
-  const {shipId, state, today, from} = query;
-  const deadlines = database
-    .selectFrom('deadlines')
-    .selectAll()
-    .where(canReadShip(reader, 'deadlines.shipId'))
-    .$if(shipId !== undefined, filtered => filtered.where(isAnyOf('shipId', shipId ?? [])))
-    .where(hasDueState(state, today));
-  return fetchPage(from ? deadlines.where('dueDate', '>=', from) : deadlines, BY_DUE_DATE, query);
+  const values = {...getPageValues(query, BY_NAME), ...getSearchTexts(query)};
+  return formatPageJson(await fetchFleetPage(database, reader, values));
 }
 
 export function listFleetRecommendations(

@@ -9,8 +9,10 @@ import {
   searchQuerySchema,
 } from '@keelmark/core';
 
+import {sendJsonText} from '../http/jsonText';
 import type {Api} from '../http/routeTypes';
-import {listFleet, listFleetDeadlines, listFleetRecommendations} from './fleetQueries';
+import {fetchFleetDeadlinesJson} from './deadlineQueries';
+import {fetchFleetJson, listFleetRecommendations} from './fleetQueries';
 
 export function addFleetRoutes(api: Api): void {
   const {database} = api.services;
@@ -22,7 +24,8 @@ export function addFleetRoutes(api: Api): void {
       querystring: searchQuerySchema,
       response: {200: createPageSchema(fleetShipSchema)},
     },
-    handler: ({caller, query}) => listFleet(database, caller, query),
+    handler: async ({caller, query}, reply) =>
+      sendJsonText(reply, await fetchFleetJson(database, caller, query)),
   });
 
   api.get('/fleet/due', {
@@ -32,7 +35,8 @@ export function addFleetRoutes(api: Api): void {
       querystring: fleetDeadlineQuerySchema,
       response: {200: createPageSchema(fleetDeadlineSchema)},
     },
-    handler: ({caller, query}) => listFleetDeadlines(database, caller, query),
+    handler: async ({caller, query}, reply) =>
+      sendJsonText(reply, await fetchFleetDeadlinesJson(database, caller, query)),
   });
 
   api.get('/fleet/recommendations', {

@@ -1,10 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import compress from '@fastify/compress';
+import compress, {type FastifyCompressOptions} from '@fastify/compress';
 import etag from '@fastify/etag';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import Fastify, {type FastifyServerOptions} from 'fastify';
+import Fastify, {type FastifyReply, type FastifyServerOptions} from 'fastify';
 import {serializerCompiler, type ZodTypeProvider} from 'fastify-type-provider-zod';
 import type {z} from 'zod';
 
@@ -16,6 +15,28 @@ import type {Api} from './routeTypes';
 /** A socket that stays silent this long is closed. A slow transfer that keeps moving is not. */
 const IDLE_SOCKET_TIMEOUT_MS = 5 * 60_000;
 const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
+
+export const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  globalDecompression: false,
+};
+
+/** Stop a browser from running or embedding a served file. JSON omits them, to keep replies small. */
+const FILE_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'; sandbox",
+  'cross-origin-resource-policy': 'same-origin',
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+};
+
+function finishHeaders(reply: FastifyReply): void {
+  const contentType = reply.getHeader('content-type');
+  if (reply.statusCode === 304) {
+    void reply.removeHeader('content-type').removeHeader('content-encoding');
+  } else if (contentType && !String(contentType).startsWith('application/json')) {
+    void reply.headers(FILE_HEADERS);
+  }
+}
 
 /** Creates the Fastify instance with the API's conventions and no routes. */
 export async function createApi(
@@ -38,18 +59,22 @@ export async function createApi(
   api.setErrorHandler(handleError);
   api.setNotFoundHandler(handleUnknownRoute);
 
-  await api.register(helmet);
   await api.register(multipart);
   await api.register(swagger, openApiOptions);
   // Weak, because one tag covers every content encoding of a body.
   await api.register(etag, {weak: true});
-  await api.register(compress, {encodings: ['gzip'], globalDecompression: false});
+  await api.register(compress, COMPRESSION_OPTIONS);
 
   // Many clients set Content-Type on an empty body, which Fastify would then fail to parse.
   api.addHook('onRequest', ({raw: {headers}}, _, done) => {
     if ((headers['content-length'] ?? '0') === '0' && !headers['transfer-encoding']) {
       delete headers['content-type'];
     }
+    done();
+  });
+
+  api.addHook('onSend', (_request, reply, _payload, done) => {
+    finishHeaders(reply);
     done();
   });
 

@@ -1,8 +1,7 @@
 import {LOOKUP_ROLES, lookupQuerySchema, shipStatusSchema} from '@keelmark/core';
 
-import {sendJsonText} from '../http/jsonText';
 import type {Api} from '../http/routeTypes';
-import {fetchShipStatusJson} from '../ships/shipQueries';
+import {sendShipStatus} from '../ships/statusResponse';
 import {lookUpShip} from './lookupService';
 
 export function addLookupRoutes(api: Api): void {
@@ -17,7 +16,7 @@ export function addLookupRoutes(api: Api): void {
     },
     async handler({caller, query}, reply) {
       const shipId = await lookUpShip(database, caller, query.imo);
-      return sendJsonText(reply, await fetchShipStatusJson(database, caller, shipId));
+      return sendShipStatus(reply, shipId);
     },
   });
 }

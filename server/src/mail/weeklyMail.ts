@@ -11,7 +11,7 @@ import {sql} from 'kysely';
 import {canReadShip, type Reader} from '../access/access';
 import type {Database} from '../database/connection';
 import {describeItem, describeState, formatDay} from '../exports/exportText';
-import {listFleetDeadlines} from '../fleet/fleetQueries';
+import {listFleetDeadlines} from '../fleet/deadlineQueries';
 import type {Services} from '../services';
 import {findSubscriber, UNSUBSCRIBE_TEXT} from './recipients';
 import type {MailMessage} from './smtpSender';

@@ -1,17 +1,11 @@
 import {randomBytes} from 'node:crypto';
-import {
-  groupBy,
-  listDeadlines,
-  splitIntoChunks,
-  summarizeShip,
-  type ShipRecords,
-} from '@keelmark/core';
+import {gzipSync} from 'node:zlib';
+import {listDeadlines, splitIntoChunks, summarizeShip, type ShipStatus} from '@keelmark/core';
 
 import {insertRows} from '../database/bulkWrites';
 import type {Database} from '../database/connection';
 import {isAnyOf} from '../database/expressions';
-import type {Entity} from '../records/entities';
-import {findRecords} from '../records/recordQueries';
+import {buildPublishedStatusJsons} from '../ships/shipQueries';
 
 /** Bounds the memory of a rebuild that covers thousands of ships. */
 const SHIPS_PER_BATCH = 250;
@@ -21,52 +15,45 @@ function generateRevision(): string {
   return randomBytes(9).toString('base64url');
 }
 
-/** Loads the records of `shipIds`, drafts included, and returns a lookup by ship id. */
-async function loadShipRecords(
-  database: Database,
-  shipIds: readonly string[],
-): Promise<(shipId: string) => ShipRecords> {
-  async function loadByShip<Name extends Entity>(entity: Name) {
-    const records = await findRecords(database, entity, isAnyOf('shipId', shipIds));
-    return groupBy(records, record => record.shipId);
-  }
-  const certificates = await loadByShip('certificate');
-  const periodicalSurveys = await loadByShip('periodical_survey');
-  const continuousItems = await loadByShip('continuous_item');
-  const recommendations = await loadByShip('recommendation');
-  return shipId => ({
-    certificates: certificates.get(shipId) ?? [],
-    periodicalSurveys: periodicalSurveys.get(shipId) ?? [],
-    continuousItems: continuousItems.get(shipId) ?? [],
-    recommendations: recommendations.get(shipId) ?? [],
-  });
+/** Derives one ship's rows of the read model from its published status. */
+function deriveRows(statusJson: string) {
+  const status = JSON.parse(statusJson) as ShipStatus;
+  const {id, name, imoNumber, flagCode, shipType} = status.ship;
+  return {
+    deadlines: listDeadlines(status).map(deadline => ({shipId: id, shipName: name, ...deadline})),
+    fleetShip: {
+      id,
+      name,
+      imoNumber,
+      flagCode,
+      shipType,
+      classStatus: status.classRecord?.status ?? null,
+      revision: status.revision,
+      ...summarizeShip(status),
+    },
+    shipStatus: {id, gzippedJson: gzipSync(statusJson)},
+  };
 }
 
 async function rebuildBatch(transaction: Database, shipIds: readonly string[]): Promise<void> {
-  const ships = await transaction
-    .selectFrom('ships')
-    .leftJoin('class_records', 'class_records.id', 'ships.id')
-    .select(['ships.id', 'name', 'imoNumber', 'flagCode', 'shipType', 'status as classStatus'])
-    .where(isAnyOf('ships.id', shipIds))
-    .execute();
-  const getRecords = await loadShipRecords(transaction, shipIds);
+  const ships = shipIds.map(id => ({id, revision: generateRevision()}));
+  const shipRows = (await buildPublishedStatusJsons(transaction, ships)).map(deriveRows);
 
-  const deadlines = ships.flatMap(({id, name}) =>
-    listDeadlines(getRecords(id)).map(deadline => ({shipId: id, shipName: name, ...deadline})),
-  );
   await transaction.deleteFrom('deadlines').where(isAnyOf('shipId', shipIds)).execute();
-  await insertRows(transaction, 'deadlines', deadlines);
-
-  const fleetShips = ships.map(ship => ({
-    ...ship,
-    ...summarizeShip(getRecords(ship.id)),
-    revision: generateRevision(),
-  }));
+  // Cascades to ship_statuses.
   await transaction.deleteFrom('fleet_ships').where(isAnyOf('id', shipIds)).execute();
+  if (shipRows.length === 0) {
+    return;
+  }
+  const deadlines = shipRows.flatMap(rows => rows.deadlines);
+  const fleetShips = shipRows.map(rows => rows.fleetShip);
+  const shipStatuses = shipRows.map(rows => rows.shipStatus);
+  await insertRows(transaction, 'deadlines', deadlines);
   await insertRows(transaction, 'fleet_ships', fleetShips);
+  await transaction.insertInto('ship_statuses').values(shipStatuses).execute();
 }
 
-/** Recomputes the deadlines and fleet rows of `shipIds`, and gives each ship a new revision. */
+/** Recomputes the read model of `shipIds`, and gives each ship a new revision. */
 export async function rebuildReadModel(
   transaction: Database,
   shipIds: readonly string[],

@@ -1,6 +1,12 @@
 import {sql, type Expression, type SqlBool} from 'kysely';
 
-import {canReadAttachment, canReadDraft, canReadShip, type Reader} from '../access/access';
+import {
+  canReadAttachment,
+  canReadDraft,
+  canReadShip,
+  type Reader,
+  type ReaderScope,
+} from '../access/access';
 import type {Database} from '../database/connection';
 import {matchesFilters} from '../database/expressions';
 import {createNotFoundError} from '../http/apiError';
@@ -37,7 +43,7 @@ export async function getRecord<Name extends Entity>(
 }
 
 /** The access rules for `record` within a ship that `reader` may read. */
-export function canReadWithinShip(reader: Reader, entity: Entity): Expression<SqlBool> {
+export function canReadWithinShip(reader: ReaderScope, entity: Entity): Expression<SqlBool> {
   return entity === 'attachment'
     ? canReadAttachment(reader, 'record.companyId')
     : canReadDraft(reader, 'record.draft');

@@ -14,9 +14,9 @@ import {
 import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {z} from 'zod';
 
-import {canReadShip, type Reader} from '../access/access';
+import {canReadShip, type Reader, type ReaderScope} from '../access/access';
 import type {Database} from '../database/connection';
-import {toJsonArray, toJsonObject} from '../database/expressions';
+import {listColumns, toJsonArray, toJsonObject} from '../database/expressions';
 import {createNotFoundError} from '../http/apiError';
 import {ENTITIES, type Entity} from '../records/entities';
 import {canReadWithinShip} from '../records/recordQueries';
@@ -67,32 +67,52 @@ export const SHIP_LISTS = {
   attachments: {entity: 'attachment', schema: attachmentSchema, order: sql`"createdAt" desc, id`},
 } satisfies Record<string, ShipList>;
 
-/** Selects the API fields of the records of `fleet_ships.id` that `reader` may see. */
-function selectShipRecords(reader: Reader, entity: Entity, schema: z.ZodObject, tail = sql``) {
-  const columns = Object.keys(schema.shape).map(column => sql.id(column));
+/** Within a ship's status, every role but staff sees the same records. */
+const NON_STAFF_READER: ReaderScope = {role: null, userId: null, companyId: null, flagCode: null};
+
+/** Selects the API fields of the records of the ship `target.id` that `reader` may see. */
+function selectShipRecords(reader: ReaderScope, entity: Entity, schema: z.ZodObject, tail = sql``) {
   return sql`(
-    select ${sql.join(columns)} from ${sql.table(ENTITIES[entity].view)} as record
-    where record."shipId" = fleet_ships.id and ${canReadWithinShip(reader, entity)} ${tail}
+    select ${listColumns(schema)} from ${sql.table(ENTITIES[entity].view)} as record
+    where record."shipId" = target.id and ${canReadWithinShip(reader, entity)} ${tail}
   )`;
 }
 
-function selectList(reader: Reader, {entity, schema, order}: ShipList) {
+function selectList(reader: ReaderScope, {entity, schema, order}: ShipList) {
   return toJsonArray(selectShipRecords(reader, entity, schema, sql`order by ${order}`));
 }
 
-/** Returns `fields` of the ship as JSON text. Throws `not_found` unless `reader` may read it. */
+function toJsonText(fields: Record<string, Expression<unknown>>): RawBuilder<string> {
+  const columns = Object.entries(fields).map(([name, value]) => sql`${value} as ${sql.id(name)}`);
+  return sql<string>`${toJsonObject(sql`(select ${sql.join(columns)})`)}::text`;
+}
+
+function selectStatusJson(reader: ReaderScope): RawBuilder<string> {
+  const isLastVisit = sql`and published order by ${NEWEST_VISIT_FIRST} limit 1`;
+  return toJsonText({
+    ship: toJsonObject(selectShipRecords(reader, 'ship', shipSchema)),
+    classRecord: toJsonObject(selectShipRecords(reader, 'class_record', classRecordSchema)),
+    lastVisit: toJsonObject(selectShipRecords(reader, 'visit', visitSchema, isLastVisit)),
+    certificates: selectList(reader, SHIP_LISTS.certificates),
+    periodicalSurveys: selectList(reader, SHIP_LISTS['periodical-surveys']),
+    continuousItems: selectList(reader, SHIP_LISTS['continuous-items']),
+    recommendations: selectList(reader, SHIP_LISTS.recommendations),
+    revision: sql`target.revision`,
+  });
+}
+
+/** Evaluates `json` for the ship. Throws `not_found` unless `reader` may read it. */
 async function fetchShipJson(
   database: Database,
   reader: Reader,
   shipId: string,
-  fields: Record<string, Expression<unknown>>,
+  json: RawBuilder<string>,
 ): Promise<string> {
-  const columns = Object.entries(fields).map(([name, value]) => sql`${value} as ${sql.id(name)}`);
   const ship = await database
-    .selectFrom('fleet_ships')
-    .select(sql<string>`${toJsonObject(sql`(select ${sql.join(columns)})`)}::text`.as('json'))
+    .selectFrom('fleet_ships as target')
+    .select(json.as('json'))
     .where('id', '=', shipId)
-    .where(canReadShip(reader, 'fleet_ships.id'))
+    .where(canReadShip(reader, 'target.id'))
     .executeTakeFirstOrThrow(createNotFoundError);
   return ship.json;
 }
@@ -103,10 +123,8 @@ export function fetchShipListJson(
   shipId: string,
   list: ShipList,
 ): Promise<string> {
-  return fetchShipJson(database, reader, shipId, {
-    items: selectList(reader, list),
-    nextCursor: sql`null`,
-  });
+  const page = toJsonText({items: selectList(reader, list), nextCursor: sql`null`});
+  return fetchShipJson(database, reader, shipId, page);
 }
 
 export function fetchShipStatusJson(
@@ -114,17 +132,7 @@ export function fetchShipStatusJson(
   reader: Reader,
   shipId: string,
 ): Promise<string> {
-  const isLastVisit = sql`and published order by ${NEWEST_VISIT_FIRST} limit 1`;
-  return fetchShipJson(database, reader, shipId, {
-    ship: toJsonObject(selectShipRecords(reader, 'ship', shipSchema)),
-    classRecord: toJsonObject(selectShipRecords(reader, 'class_record', classRecordSchema)),
-    lastVisit: toJsonObject(selectShipRecords(reader, 'visit', visitSchema, isLastVisit)),
-    certificates: selectList(reader, SHIP_LISTS.certificates),
-    periodicalSurveys: selectList(reader, SHIP_LISTS['periodical-surveys']),
-    continuousItems: selectList(reader, SHIP_LISTS['continuous-items']),
-    recommendations: selectList(reader, SHIP_LISTS.recommendations),
-    revision: sql`fleet_ships.revision`,
-  });
+  return fetchShipJson(database, reader, shipId, selectStatusJson(reader));
 }
 
 export async function fetchShipStatus(
@@ -133,4 +141,19 @@ export async function fetchShipStatus(
   shipId: string,
 ): Promise<ShipStatus> {
   return JSON.parse(await fetchShipStatusJson(database, reader, shipId)) as ShipStatus;
+}
+
+/** Builds the status without drafts of each of `ships` that exists. Applies no ship access rule. */
+export async function buildPublishedStatusJsons(
+  database: Database,
+  ships: readonly {id: string; revision: string}[],
+): Promise<string[]> {
+  const ids = ships.map(({id}) => id);
+  const revisions = ships.map(({revision}) => revision);
+  const {rows} = await sql<{json: string}>`
+    select ${selectStatusJson(NON_STAFF_READER)} as json
+    from unnest(${ids}::uuid[], ${revisions}::text[]) as target (id, revision)
+    where target.id in (select id from ships)
+  `.execute(database);
+  return rows.map(({json}) => json);
 }

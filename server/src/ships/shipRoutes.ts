@@ -22,8 +22,9 @@ import {
   changeRecord,
 } from '../records/recordRoutes';
 import {saveClassRecords} from './classRecordService';
-import {fetchShipListJson, fetchShipStatusJson, SHIP_LISTS, type ShipList} from './shipQueries';
+import {fetchShipListJson, SHIP_LISTS, type ShipList} from './shipQueries';
 import {updateShip} from './shipService';
+import {sendShipStatus} from './statusResponse';
 
 export function addShipRoutes(api: Api): void {
   const {database} = api.services;
@@ -49,8 +50,7 @@ export function addShipRoutes(api: Api): void {
       params: idParamsSchema,
       response: {200: shipStatusSchema},
     },
-    handler: async ({caller, params}, reply) =>
-      sendJsonText(reply, await fetchShipStatusJson(database, caller, params.id)),
+    handler: async ({params}, reply) => sendShipStatus(reply, params.id),
   });
 
   for (const [segment, list] of Object.entries<ShipList>(SHIP_LISTS)) {

@@ -51,8 +51,8 @@ create table grants (
   "grantedAt" timestamptz not null default now(),
   "expiresOn" date,
   check (num_nonnulls("userId", "companyId") = 1),
-  unique ("userId", "shipId"),
-  unique ("companyId", "shipId")
+  constraint "grants_userId_shipId_key" unique ("userId", "shipId") include ("expiresOn"),
+  constraint "grants_companyId_shipId_key" unique ("companyId", "shipId") include ("expiresOn")
 );
 create index on grants ("shipId");
 
@@ -146,6 +146,8 @@ create table recommendations (
   foreign key ("visitId", "shipId") references visits (id, "shipId")
 );
 create index on recommendations ("visitId") where "visitId" is not null;
+create index recommendations_open_idx on recommendations (coalesce("dueDate", '9999-12-31'), id)
+  where kind = 'recommendation' and status = 'open';
 
 create table operations (
   id uuid primary key default gen_random_uuid(),

@@ -1,4 +1,4 @@
-// Both tables are derived from the register, and only the write path changes them.
+// These tables are derived from the register, and only the write path changes them.
 export const readModelMigration = /* sql */ `
 create table deadlines (
   "shipId" uuid not null,
@@ -13,7 +13,8 @@ create table deadlines (
   "itemCount" integer not null,
   primary key ("shipId", "dueDate", "itemId", kind)
 );
-create index on deadlines ("dueDate", "itemId", kind) include ("shipId");
+create index on deadlines ("dueDate", "itemId", kind)
+  include ("shipId", "windowStart", "windowEnd", "certificateStatus");
 
 create table fleet_ships (
   id uuid primary key references ships on delete cascade,
@@ -31,4 +32,11 @@ create table fleet_ships (
   "openRecommendationCount" integer not null
 );
 create index on fleet_ships (lower(name), id);
+
+-- A ship's status as every non-staff reader gets it.
+create table ship_statuses (
+  id uuid primary key references fleet_ships on delete cascade,
+  "gzippedJson" bytea not null
+);
+alter table ship_statuses alter "gzippedJson" set storage external;
 `;

@@ -1,0 +1,77 @@
+import type {PageQuery} from '@keelmark/core';
+import {sql, type RawBuilder} from 'kysely';
+import type {z} from 'zod';
+
+import {hideFromPlanner, listColumns, toJsonArray} from './expressions';
+import {
+  decodeCursor,
+  encodeCursor,
+  followsCursor,
+  selectSortKey,
+  type SortOrder,
+} from './pagination';
+import type {Placeholders} from './statements';
+
+// Pages for statements that are compiled once. PostgreSQL builds the JSON, which is sent unparsed.
+
+export interface PageValues {
+  limit: number;
+  cursorKeys?: string[];
+}
+
+export interface PageJson {
+  itemsJson: string;
+  /** The last item's sort key; null on the last page. */
+  sortKey: string | null;
+}
+
+export function getPageValues({limit, cursor}: PageQuery, order: SortOrder): PageValues {
+  return {limit, cursorKeys: cursor === undefined ? undefined : decodeCursor(cursor, order)};
+}
+
+/** Selects a page of the rows of `query`, and one more row if a next page exists. */
+export function selectPageRows(
+  query: RawBuilder<unknown>,
+  order: SortOrder,
+  {limit, cursorKeys}: Placeholders<PageValues>,
+): RawBuilder<unknown> {
+  const cursorValues =
+    cursorKeys &&
+    order.keys.map(([, type], index) =>
+      hideFromPlanner(sql`(${cursorKeys}::text[])[${sql.lit(index + 1)}]`, type),
+    );
+  return sql`
+    select * from (${query}) as candidate
+    where ${cursorValues ? followsCursor(order, cursorValues) : sql`true`}
+    order by ${sql.join(order.keys.map(([key]) => sql`${key} ${sql.raw(order.direction)}`))}
+    limit ${hideFromPlanner(limit, 'integer')} + 1
+  `;
+}
+
+/** Turns the result of `selectPageRows` into one row, with items that have the fields of `schema`. */
+export function selectPageJson(
+  pageRows: RawBuilder<unknown>,
+  schema: z.ZodObject,
+  order: SortOrder,
+  values: Placeholders<PageValues>,
+): RawBuilder<PageJson> {
+  const limit = hideFromPlanner(values.limit, 'integer');
+  return sql`
+    with page as materialized (${pageRows})
+    select
+      ${toJsonArray(sql`(select ${listColumns(schema)} from page limit ${limit})`)}::text
+        as "itemsJson",
+      (
+        select ${selectSortKey(order)} from (table page offset ${limit} - 1 limit 1) as last_item
+        where exists (table page offset ${limit})
+      ) as "sortKey"
+  `;
+}
+
+export function formatPageJson([page]: PageJson[]): string {
+  if (!page) {
+    throw new Error('The query of selectPageJson returned no row');
+  }
+  const nextCursor = page.sortKey === null ? null : encodeCursor(page.sortKey);
+  return `{"items":${page.itemsJson},"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
