@@ -1,5 +1,5 @@
 import {rm} from 'node:fs/promises';
-import type {FastifyRequest} from 'fastify';
+import type {FastifyRequest, HookHandlerDoneFunction} from 'fastify';
 
 import {ApiError, createFieldError} from '../http/apiError';
 import type {TemporaryFile} from './fileStore';
@@ -81,4 +81,17 @@ export async function processUpload<Result>(
       await rm(upload.file.path, {force: true});
     }
   }
+}
+
+/** A hook for a route whose JSON body is optional, where a multipart body would pass as none. */
+export function rejectMultipartBody(
+  request: Pick<FastifyRequest, 'isMultipart'>,
+  _: unknown,
+  done: HookHandlerDoneFunction,
+): void {
+  done(
+    request.isMultipart()
+      ? new ApiError('unsupported_type', 'Send this request as JSON')
+      : undefined,
+  );
 }

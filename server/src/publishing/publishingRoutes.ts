@@ -5,6 +5,7 @@ import {
   visitSchema,
 } from '@keelmark/core';
 
+import {rejectMultipartBody} from '../files/uploads';
 import {idParamsSchema, STAFF_ONLY, type Api} from '../http/routeTypes';
 import {queueVisitMails} from '../mail/visitMail';
 import {getRecord} from '../records/recordQueries';
@@ -31,6 +32,7 @@ export function addPublishingRoutes(api: Api): void {
 
   api.post('/surveys/:id/publish', {
     config: {access: STAFF_ONLY},
+    preValidation: rejectMultipartBody,
     schema: {
       summary: 'Publish a visit and apply its effects',
       params: idParamsSchema,
