@@ -10,11 +10,12 @@ import {backend} from './testBackend';
 const TSX_LOADER = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
 
 /** Starts a command with the test backend's settings, in a directory that has no `.env`. */
-function spawnCommand(name, args, environment) {
+function spawnCommand(name, args, environment, spawnOptions = {}) {
   const script = fileURLToPath(new URL(`../../src/commands/${name}.ts`, import.meta.url));
   return spawn(process.execPath, ['--import', TSX_LOADER, script, ...args], {
     cwd: backend.settings.FILES_DIR,
     env: {...process.env, ...backend.settings, ...environment},
+    ...spawnOptions,
   });
 }
 
@@ -29,9 +30,10 @@ export async function runProcess(name, args, environment = {}) {
 }
 
 /** Starts the production server. `stop` sends SIGTERM and resolves to the exit code. */
-export function startServerProcess(environment = {}) {
-  const child = spawnCommand('serve', [], environment);
-  const exit = once(child, 'exit');
+export function startServerProcess(environment = {}, spawnOptions = {}) {
+  const child = spawnCommand('serve', [], environment, spawnOptions);
+  const exit = once(child, 'close');
+  const logLines = [];
   const stderr = text(child.stderr);
   async function stop() {
     child.kill('SIGTERM');
@@ -40,9 +42,10 @@ export function startServerProcess(environment = {}) {
   // The listener stays attached, so that the server's log never fills the pipe.
   return new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', line => {
+      logLines.push(line);
       const url = /listening at (http:[^"]+)/.exec(line)?.[1];
       if (url) {
-        resolve({url, stop});
+        resolve({url, stop, child, exit, logLines, stderr});
       }
     });
     stderr.then(message => reject(new Error(`The server exited before listening: ${message}`)));
