@@ -140,6 +140,18 @@ test.describe('the second of two editors', () => {
     expect(await stack.staff.get(path)).toMatchObject({status: 'suspended', notation: 'KM 1A'});
   });
 
+  test("is told when both create a ship's first class record", async ({page, stack}) => {
+    const path = `/ships/${ship.id}/class`;
+    await openConsole(page, path);
+    await fillFields(page, {'Class notation': 'KM 1A'});
+    await stack.staff.patch(path, {status: 'suspended', statusReason: 'Grounding', version: 0});
+
+    await pressSave(page);
+
+    await expect(getText(page, CONFLICT_MESSAGE)).toContainText('You both changed: Status.');
+    expect(await stack.staff.get(path)).toMatchObject({status: 'suspended', notation: null});
+  });
+
   test('keeps the questions that the first added to a checklist', async ({page, stack}) => {
     const visit = await createDraftVisit(stack, ship);
     const items = [

@@ -98,6 +98,14 @@ describe('the revision', () => {
   });
 });
 
+test('of two first class records saved at once, one is a conflict', async () => {
+  const path = `/ships/${(await createShip()).id}/class`;
+  const statuses = await runInParallel(2, () =>
+    fetchStatus(staff, 'PATCH', path, {status: 'in_class', version: 0}),
+  );
+  expect(countValues(statuses)).toEqual({200: 1, 409: 1});
+});
+
 test('a change of class status keeps its date and reason, and shows on Fleet', async () => {
   const ship = await createShip();
   await staff.patch(`/ships/${ship.id}/class`, {status: 'in_class', notation: '100A1'});

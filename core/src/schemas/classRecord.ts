@@ -5,7 +5,7 @@ import {
   calendarDateSchema,
   createEnumSchema,
   createOptionalTextSchema,
-  updateFields,
+  versionSchema,
 } from './fields';
 
 const classStatusChangeSchema = z.object({
@@ -27,8 +27,11 @@ export const classRecordSchema = z.object({
 });
 export type ClassRecord = z.infer<typeof classRecordSchema>;
 
+/** The `version` of a class record that does not exist yet. */
+export const UNSAVED_VERSION = 0;
+
 export const updateClassRecordSchema = z.strictObject({
-  ...updateFields,
+  version: versionSchema.or(z.literal(UNSAVED_VERSION)).optional(),
   notation: createOptionalTextSchema(500),
   /** Required by the first update, which creates the record. */
   status: createEnumSchema(CLASS_STATUSES).optional(),

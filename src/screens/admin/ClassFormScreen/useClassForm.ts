@@ -1,8 +1,7 @@
-import {updateClassRecordSchema} from '@keelmark/core';
+import {UNSAVED_VERSION, updateClassRecordSchema} from '@keelmark/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useRecordWrites} from '@domain/admin/useCases/useRecordWrites';
 import {useToday} from '@store/clockStore';
 
 import type {ShipFormProps} from '../forms/RecordLoader';
@@ -11,7 +10,6 @@ import {useFormValue, useRecordForm} from '../forms/useRecordForm';
 export function useClassForm({status: {ship, classRecord}}: ShipFormProps<'class_record'>) {
   const {t} = useTranslation();
   const today = useToday();
-  const {updateRecord} = useRecordWrites();
   const [storedStatus, setStoredStatus] = useState(classRecord?.status ?? 'in_class');
 
   const form = useRecordForm({
@@ -29,7 +27,19 @@ export function useClassForm({status: {ship, classRecord}}: ShipFormProps<'class
       statusReason: null,
     },
     // The first update creates the record, whose id is that of its ship.
-    create: ({id, ...input}) => updateRecord('class_record', ship.id, input),
+    create: {
+      blankRecord: {
+        id: ship.id,
+        shipId: ship.id,
+        version: UNSAVED_VERSION,
+        notation: null,
+        status: 'in_class',
+        classEntryDate: null,
+        statusChanges: [],
+      },
+    },
+    // No status is stored yet, so even the proposed one counts as the user's change.
+    toValues: record => (record.version === UNSAVED_VERSION ? {status: null} : record),
     onConflict: ({status}) => setStoredStatus(status),
   });
 

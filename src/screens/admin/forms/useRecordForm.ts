@@ -27,8 +27,14 @@ interface RecordFormOptions<Entity extends EditableEntity, Input> {
   defaults: {[Field in keyof Input]?: unknown};
   /** Adapts a stored record whose shape differs from that of the form. */
   toValues?: (record: EditableRecords[Entity]) => object;
-  /** The path to post a new record to, or a function that creates it. */
-  create: string | ((input: Input & {id: string}) => Promise<EditableRecords[Entity]>);
+  /**
+   * The path to post a new record to, a function that creates it or, for a record that its first
+   * update creates, the blank record on which to base that update.
+   */
+  create:
+    | string
+    | ((input: Input & {id: string}) => Promise<EditableRecords[Entity]>)
+    | {blankRecord: EditableRecords[Entity]};
   /** Further writes. They must be safe to repeat, because a failure lets the user save again. */
   afterSave?: (record: EditableRecords[Entity]) => Promise<void>;
   /** Receives the record as another editor has saved it. */
@@ -106,6 +112,9 @@ export function useRecordForm<Entity extends EditableEntity, Input extends Field
   }
 
   async function saveNewRecord(input: Input): Promise<StoredRecord> {
+    if (typeof create === 'object') {
+      return saveChanges(create.blankRecord, input);
+    }
     const identifiedInput = {...input, id: getStableId(entity)};
     const created = await (typeof create === 'string'
       ? createRecord(entity, create, identifiedInput)
