@@ -43,7 +43,7 @@ module.exports = {
   ],
   options: {
     doNotFollow: {path: 'node_modules'},
-    exclude: {path: '^(android|ios|build|dev/dist|dev/\\.data)/|\\.expo/|test-results/'},
+    exclude: {path: '^(android|ios|build|bench/peer|dev/dist|dev/\\.data)/|\\.expo/|test-results/'},
     tsConfig: {fileName: 'tsconfig.json'},
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {

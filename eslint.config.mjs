@@ -11,6 +11,8 @@ export default defineConfig(
     'android',
     'ios',
     'build',
+    // Its types exist only after the benchmark has installed its packages.
+    'bench/peer',
     'dev/dist',
     'dev/.data',
     '**/.expo',

@@ -84,6 +84,22 @@ describe('search', () => {
     expect(await searchShips(`IMO ${ships[1].imoNumber}`)).toEqual([ships[1].id]);
   });
 
+  test("finds a draft visit by its ship's name or ID number", async () => {
+    for (const text of ['sea_star', ships[3].imoNumber]) {
+      expect(await listItems(staff, `/surveys/drafts?q=${text}`)).toMatchObject([
+        {shipId: ships[3].id},
+      ]);
+    }
+  });
+
+  test.each(['shipName', 'companyName'])('finds grants by %s', async field => {
+    const grants = await listItems(staff, '/grants');
+    const text = grants[0][field];
+    expect(await listItems(staff, `/grants?q=${encodeURIComponent(text)}`)).toEqual(
+      grants.filter(grant => grant[field] === text),
+    );
+  });
+
   test.each(['%', '_'])('treats %s literally', async text => {
     expect(await searchShips(text)).toEqual([ships[3].id]);
   });
@@ -110,6 +126,10 @@ describe('the due table', () => {
 
   test('starts on the date given as from', async () => {
     expect(await listItems(staff, `/fleet/due?from=${DUE_DATE}`)).toHaveLength(16);
+  });
+
+  test('ends on the date given as to', async () => {
+    expect(await listItems(staff, '/fleet/due?to=2027-01-01')).toHaveLength(4);
   });
 });
 

@@ -64,6 +64,22 @@ describe('a read', () => {
   });
 });
 
+test('a 304 has under 300 bytes of headers', async () => {
+  const headers = {'if-none-match': (await fetchResult(staff, 'GET', '/ships')).etag};
+  const response = await staff.send('GET', '/ships', undefined, headers);
+  const headerLines = [...response.headers].map(([name, value]) => `${name}: ${value}\r\n`);
+  expect(response.status).toBe(304);
+  expect(headerLines.join('').length).toBeLessThan(300);
+});
+
+test.each(['/documents/:id/file', '/fleet/due.csv'])('a browser may not run %s', async url => {
+  const response = await staff.send('GET', url.replace(':id', records.document.id));
+  expect(Object.fromEntries(response.headers)).toMatchObject({
+    'content-security-policy': expect.stringContaining('sandbox'),
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test('an unknown route has a different code from a missing record', async () => {
   expect((await fetchResult(staff, 'GET', '/unknown')).body.code).toBe('unknown_route');
   expect((await fetchResult(staff, 'GET', `/ships/${randomUUID()}`)).body.code).toBe('not_found');

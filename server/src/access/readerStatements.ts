@@ -24,5 +24,5 @@ export function defineReaderStatement<Values extends object, Row>(
     },
   );
   return (database: Database, {role, userId, companyId, flagCode}: Reader, values: Values) =>
-    runStatement(database, role, {...values, userId, companyId, flagCode});
+    runStatement(database, role, {userId, companyId, flagCode, ...values});
 }

@@ -1,9 +1,13 @@
+import {destination} from 'pino';
+
 import {startServer} from '../server';
 import {parseSettings, settingsSchema} from '../settings';
 import {runCommand} from './runCommand';
 
-// A query string can hold search text, or a secret that a client put there by mistake.
 const LOGGER_OPTIONS = {
+  // Writes off the event loop. Pending lines are flushed when the process exits.
+  stream: destination({sync: false}),
+  // A query string can hold search text, or a secret that a client put there by mistake.
   redact: {paths: ['req.url'], censor: (url: unknown) => String(url).split('?')[0]},
 };
 

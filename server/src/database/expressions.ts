@@ -36,7 +36,7 @@ export function matchesFilters(filters: Record<string, string | undefined>): Raw
  */
 export function hideFromPlanner<Value>(
   parameter: Expression<Value>,
-  type: 'bigint' | 'date' | 'integer' | 'text' | 'uuid',
+  type: 'bigint' | 'date' | 'integer' | 'text' | 'text[]' | 'uuid',
 ): RawBuilder<Value> {
   return sql`(select ${parameter}::${sql.raw(type)})`;
 }

@@ -3,13 +3,7 @@ import {sql, type RawBuilder} from 'kysely';
 import type {z} from 'zod';
 
 import {hideFromPlanner, listColumns, toJsonArray} from './expressions';
-import {
-  decodeCursor,
-  encodeCursor,
-  followsCursor,
-  selectSortKey,
-  type SortOrder,
-} from './pagination';
+import {decodeCursor, encodeCursor, followsCursor, type SortOrder} from './pagination';
 import type {Placeholders} from './statements';
 
 // Pages for statements that are compiled once. PostgreSQL builds the JSON, which is sent unparsed.
@@ -21,8 +15,8 @@ export interface PageValues {
 
 export interface PageJson {
   itemsJson: string;
-  /** The last item's sort key; null on the last page. */
-  sortKey: string | null;
+  /** The last item's sort keys; null on the last page. */
+  sortKeys: string[] | null;
 }
 
 export function getPageValues({limit, cursor}: PageQuery, order: SortOrder): PageValues {
@@ -56,15 +50,16 @@ export function selectPageJson(
   values: Placeholders<PageValues>,
 ): RawBuilder<PageJson> {
   const limit = hideFromPlanner(values.limit, 'integer');
+  const keyTexts = order.keys.map(([key]) => sql`(${key})::text`);
   return sql`
     with page as materialized (${pageRows})
     select
       ${toJsonArray(sql`(select ${listColumns(schema)} from page limit ${limit})`)}::text
         as "itemsJson",
       (
-        select ${selectSortKey(order)} from (table page offset ${limit} - 1 limit 1) as last_item
+        select array[${sql.join(keyTexts)}] from (table page offset ${limit} - 1 limit 1) as last_item
         where exists (table page offset ${limit})
-      ) as "sortKey"
+      ) as "sortKeys"
   `;
 }
 
@@ -72,6 +67,6 @@ export function formatPageJson([page]: PageJson[]): string {
   if (!page) {
     throw new Error('The query of selectPageJson returned no row');
   }
-  const nextCursor = page.sortKey === null ? null : encodeCursor(page.sortKey);
+  const nextCursor = page.sortKeys && encodeCursor(page.sortKeys);
   return `{"items":${page.itemsJson},"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -27,13 +27,8 @@ export function decodeCursor(cursor: string, {keys}: SortOrder): string[] {
   }
 }
 
-export function encodeCursor(sortKey: string): string {
-  return Buffer.from(sortKey).toString('base64url');
-}
-
-/** A row's sort keys, as the text that `encodeCursor` takes. */
-export function selectSortKey({keys}: SortOrder): RawBuilder<string> {
-  return sql`json_build_array(${sql.join(keys.map(([key]) => sql`(${key})::text`))})::text`;
+export function encodeCursor(sortKeys: readonly unknown[]): string {
+  return Buffer.from(JSON.stringify(sortKeys)).toString('base64url');
 }
 
 export function followsCursor(
@@ -44,7 +39,10 @@ export function followsCursor(
   return sql`(${sql.join(keys.map(([key]) => key))}) ${operator} (${sql.join(cursorValues)})`;
 }
 
-/** Runs `query` for one page. A cursor encodes the sort keys of the previous page's last row. */
+/**
+ * Runs `query` for one page. A cursor encodes the sort keys of the previous page's last row. Items
+ * carry those keys as extra properties, which the route's response schema removes.
+ */
 export async function fetchPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   order: SortOrder,
@@ -58,12 +56,13 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row>(
     pageQuery = pageQuery.where(followsCursor(order, decodeCursor(cursor, order)));
   }
 
-  const rows = (await pageQuery.select(selectSortKey(order).as('sortKey')).execute()) as (Row & {
-    sortKey: string;
-  })[];
+  const keyColumns = order.keys.map(([key], index) => sql`${key}`.as(`sortKey${index}`));
+  const rows = (await pageQuery.select(keyColumns).execute()) as (Row & Record<string, string>)[];
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
-    items: rows.slice(0, limit).map(({sortKey, ...row}) => row as Row),
-    nextCursor: lastRow ? encodeCursor(lastRow.sortKey) : null,
+    items: rows.slice(0, limit),
+    nextCursor: lastRow
+      ? encodeCursor(order.keys.map((_, index) => lastRow[`sortKey${index}`]))
+      : null,
   };
 }

@@ -60,10 +60,11 @@ function hasDueState(states: RawBuilder<DueState[]>, today: RawBuilder<string>) 
 }
 
 function selectDeadlineRows(reader: ReaderScope, values: Placeholders<DeadlineValues>) {
-  const {shipId, state, today, from} = values;
+  const {shipId, state, today, from, to} = values;
   const filters = [
     state && today && hasDueState(state, hideFromPlanner(today, 'date')),
     from && sql`"dueDate" >= ${hideFromPlanner(from, 'date')}`,
+    to && sql`"dueDate" <= ${hideFromPlanner(to, 'date')}`,
   ].filter(filter => filter !== undefined);
   const selectMatching = (condition: RawBuilder<unknown>) =>
     sql`select * from deadlines where ${sql.join([condition, ...filters], sql` and `)}`;
@@ -104,8 +105,8 @@ export async function fetchFleetDeadlinesJson(
   reader: Reader,
   query: FleetDeadlineQuery,
 ): Promise<string> {
-  const {shipId, state, today, from} = query;
-  const values = {shipId, state, today, from, ...getPageValues(query, BY_DUE_DATE)};
+  const {shipId, state, today, from, to} = query;
+  const values = {shipId, state, today, from, to, ...getPageValues(query, BY_DUE_DATE)};
   return formatPageJson(await fetchDeadlinePage(database, reader, values));
 }
 

@@ -86,7 +86,7 @@ async function listInspectedShips(
     ...(isReadable ? {} : WITHHELD_STATUS),
     inspection: {lookedUpAt, expiresAt},
   }));
-  return {...page, items};
+  return {...page, items: items.map(ship => fleetShipSchema.parse(ship))};
 }
 
 const fetchFleetPage = defineReaderStatement<PageValues & SearchTexts, PageJson>(

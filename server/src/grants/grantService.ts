@@ -5,7 +5,7 @@ import {
   type GrantQuery,
   type Page,
 } from '@keelmark/core';
-import {sql} from 'kysely';
+import {sql, type SqlBool} from 'kysely';
 
 import type {Database} from '../database/connection';
 import {containsText, matchesFilters} from '../database/expressions';
@@ -22,13 +22,25 @@ const BY_SHIP_NAME: SortOrder = {
   direction: 'asc',
 };
 
+/** Compares each name once, where a condition on the view would compare it for each grant. */
+function matchesSearch(text: string | undefined) {
+  if (!text) {
+    return sql<SqlBool>`true`;
+  }
+  return sql<SqlBool>`(
+    "shipId" in (select id from ships where ${containsText('name', text)})
+    or "companyId" in (select id from companies where ${containsText('name', text)})
+    or "userId" in (select id from users where ${containsText('email', text)})
+  )`;
+}
+
 export function listGrants(database: Database, query: GrantQuery): Promise<Page<Grant>> {
   const {q, shipId, userId, companyId} = query;
   const grants = database
     .selectFrom('grant_view')
     .selectAll()
     .where(matchesFilters({shipId, userId, companyId}))
-    .where(eb => eb.or([containsText('shipName', q), containsText('label', q)]));
+    .where(matchesSearch(q));
   return fetchPage(grants, BY_SHIP_NAME, query);
 }
 

@@ -19,6 +19,11 @@ const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
 export const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   encodings: ['gzip'],
   globalDecompression: false,
+  detectAlreadyCompressed: false,
+  // Half the CPU time of the default level, for bodies that are about a tenth larger.
+  zlibOptions: {level: 3},
+  // Up to this size, compressing at once costs the event loop less than setting up a stream.
+  syncThreshold: 64 * 1024,
 };
 
 /** Stop a browser from running or embedding a served file. JSON omits them, to keep replies small. */

@@ -77,7 +77,7 @@ create table certificates (
   title text not null check (title <> ''),
   kind text not null check (kind in ('class', 'statutory')),
   "issueDate" date not null,
-  "expiryDate" date check ("expiryDate" >= "issueDate"),
+  "expiryDate" date,
   "lastEndorsedDate" date,
   "windowStart" date,
   "windowEnd" date,
