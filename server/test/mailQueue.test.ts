@@ -12,7 +12,7 @@ test('an invitation outlasts repeated SMTP failures', async () => {
   const {email} = await staff.post('/users', {email: generateEmail(), role: 'psc'});
   const skipRetryDelay = () =>
     runSql(`update pgboss.job set start_after = now() where name = 'mail' returning retry_count`);
-  await vi.waitUntil(async () => (await skipRetryDelay())[0].retry_count >= 4, {timeout: 30_000});
+  await vi.waitUntil(async () => (await skipRetryDelay())[0]?.retry_count >= 4, {timeout: 30_000});
 
   const mailCatcher = await startMailCatcher({
     port: Number(new URL(backend.settings.SMTP_URL).port),

@@ -17,7 +17,9 @@ function waitForStopSignal(): Promise<unknown> {
 }
 
 await runCommand(async () => {
+  // Subscribed first, because a signal can follow the "listening" log line at once.
+  const stopSignal = waitForStopSignal();
   const server = await startServer(parseSettings(settingsSchema), LOGGER_OPTIONS);
-  await waitForStopSignal();
+  await stopSignal;
   await server.stop();
 });
