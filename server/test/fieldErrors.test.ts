@@ -69,7 +69,6 @@ test.each([
 });
 
 test.each([
-  ['/certificates', 'certificate', {issueDate: '2026-01-01'}, 'expiryDate'],
   ['/periodical-surveys', 'survey', {dueDate: null}, 'dueDate'],
   ['/periodical-surveys', 'survey', {windowStart: '2026-01-01'}, 'windowEnd'],
   ['/recommendations', 'recommendation', {clearedDate: '2022-01-01'}, 'clearedDate'],

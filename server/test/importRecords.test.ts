@@ -86,9 +86,10 @@ describe('certificates', () => {
     expect((await fetchShipStatus(ship)).certificates).toMatchObject([{expiryDate: null}]);
   });
 
-  it("apply the form's rules to the stored values too", async () => {
+  it('point out an expiry that is before the stored issue date', async () => {
     await importRows(THIRD);
-    expectRejection(await importRows('Load Line,,2024-01-01'), 'cannot be before the issue date');
+    const {notices} = await importRows('Load Line,,2024-01-01');
+    expect(notices).toMatchObject([{code: 'expired_before_issue', rows: [2]}]);
   });
 
   it('leave a renewal to the draft survey that has it', async () => {

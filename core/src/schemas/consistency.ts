@@ -27,16 +27,14 @@ function validateWindow<Name extends string>(
   return isBefore(end, start) ? {[endField]: 'The window cannot end before it starts'} : {};
 }
 
+/**
+ * An expiry before the issue date is accepted. Registers hold certificates that were issued late for
+ * a period already over, and refusing one would hide that it is overdue.
+ */
 export function validateCertificateDates(
-  certificate: OptionalFields<
-    'issueDate' | 'expiryDate' | 'lastEndorsedDate' | 'windowStart' | 'windowEnd'
-  >,
+  certificate: OptionalFields<'windowStart' | 'windowEnd'>,
 ): FieldErrors {
-  const errors = validateWindow(certificate, 'windowStart', 'windowEnd');
-  if (isBefore(certificate.expiryDate, certificate.issueDate)) {
-    errors.expiryDate = 'The expiry cannot be before the issue date';
-  }
-  return errors;
+  return validateWindow(certificate, 'windowStart', 'windowEnd');
 }
 
 export function validateSurveyDates(

@@ -13,6 +13,7 @@ const NOTICE_MESSAGES = {
   overwritten: 'Changes made in Keelmark are overwritten',
   new_company: 'An owner or manager is not yet a company in Keelmark, and is added',
   last_survey: 'The last survey is added as a published survey',
+  expired_before_issue: 'The expiry is before the issue date. Check that the two are not swapped',
   due_date_moved: "The window ends after the stated due date, so the window's end is the due date",
   no_deadline: 'The record has no expiry or due date, so it never shows as due',
   renewal: 'The certificate replaces an earlier one with the same title',

@@ -37,6 +37,13 @@ function compareIssueDates(left: {issueDate?: unknown}, right: {issueDate?: unkn
   return Number(leftDate > rightDate) - Number(leftDate < rightDate);
 }
 
+function reviewDates({record, values}: RecordPlan): NoticeCode[] {
+  const {issueDate, expiryDate}: Record<string, unknown> = {...record, ...values};
+  return typeof expiryDate === 'string' && expiryDate < String(issueDate)
+    ? ['expired_before_issue']
+    : [];
+}
+
 /** One ship's certificates with one title. New ones are added in order of issue. */
 class CertificateSeries {
   /** The certificates, stored or new, that nothing replaces yet. */
@@ -115,9 +122,10 @@ export const importCertificates: BatchImporter = async (context, rows) => {
     return {
       completeValues: values => getSeries(values).completeValues(values),
       reviewPlan(plan) {
+        const dateNotices = reviewDates(plan);
         // A withdrawn certificate is no deadline, so it must not hide one by replacing it.
         if (plan.record || plan.values.status === 'withdrawn') {
-          return [];
+          return dateNotices;
         }
         const series = getSeries(plan.values);
         if (series.hasDraftRenewal(records)) {
@@ -126,7 +134,7 @@ export const importCertificates: BatchImporter = async (context, rows) => {
             'A draft survey renews this certificate. Publish or delete it first',
           );
         }
-        const notices = series.addCertificate(plan);
+        const notices = [...dateNotices, ...series.addCertificate(plan)];
         return 'expiryDate' in plan.values ? notices : [...notices, 'no_deadline'];
       },
     };

@@ -14,7 +14,7 @@ import type {RouteProps} from '@routes/routeTypes';
 
 import {CertificateInput} from '../forms/choiceInputs';
 import {DateInput, OptionInput, StringInput} from '../forms/inputs';
-import {VisibilityNotice} from '../forms/notices';
+import {EarlyExpiryNotice, VisibilityNotice} from '../forms/notices';
 import {RecordFormScreen} from '../forms/RecordFormScreen';
 import {ShipRecordLoader, type ShipFormProps} from '../forms/RecordLoader';
 import {TemplateButton} from '../forms/TemplateButton';
@@ -98,6 +98,7 @@ function CertificateForm(props: ShipFormProps<'certificate'> & {replacesId: stri
         hint={t('admin.certificate.expiryHint')}
         onChanged={value => keepTypedDate('expiryDate', value)}
       />
+      <EarlyExpiryNotice />
       <DateInput name="lastEndorsedDate" isOptional onChanged={refreshProposals} />
       <DateInput
         name="windowStart"

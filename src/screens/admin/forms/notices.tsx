@@ -33,3 +33,12 @@ export function DueDateNotice({
   }
   return <Notice tone="amber" message={t('admin.survey.dueDiffers', {date: windowEnd})} />;
 }
+
+/** Points out a certificate that expires before it was issued, which is rare but allowed. */
+export function EarlyExpiryNotice() {
+  const {t} = useTranslation();
+  const issueDate = parseDateText(useWatch({name: 'issueDate'}));
+  const expiryDate = parseDateText(useWatch({name: 'expiryDate'}));
+  const isEarly = issueDate !== undefined && expiryDate !== undefined && expiryDate < issueDate;
+  return isEarly && <Notice tone="amber" message={t('admin.certificate.earlyExpiry')} />;
+}
