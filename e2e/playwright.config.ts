@@ -1,20 +1,7 @@
-import {existsSync} from 'node:fs';
-import path from 'node:path';
 import {loadEnvFile} from '@keelmark/server';
 import {defineConfig} from '@playwright/test';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap(directory => CHROMIUM_NAMES.map(name => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH || candidates.find(existsSync);
-  if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Set CHROMIUM_PATH to its executable.');
-  }
-  return executablePath;
-}
+import {getChromiumLaunchOptions} from '../dev/support/chromium';
 
 loadEnvFile();
 // Workers inherit the variable, so each run has one output directory of its own.
@@ -37,6 +24,6 @@ export default defineConfig({
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     contextOptions: {reducedMotion: 'reduce'},
-    launchOptions: {executablePath: findChromium(), args: ['--disable-background-networking']},
+    launchOptions: getChromiumLaunchOptions(),
   },
 });

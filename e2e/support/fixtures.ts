@@ -5,12 +5,6 @@ import {startStack, type DataSet, type Stack} from './stack';
 
 /** Chromium logs every refused or failed request, which the app is expected to handle. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource/;
-/**
- * react-native-web calls `onLayout` from a timer, so after a list shrinks, a recycled FlashList row
- * can report its former index. The error is uncaught, and discards only that stale measurement.
- */
-const STALE_LAYOUT_MESSAGE = 'index out of bounds, not enough layouts';
-
 interface TestFixtures {
   /** Set with `test.use({dataSet: 'empty'})`. */
   dataSet: DataSet;
@@ -53,9 +47,7 @@ export const test = base.extend<TestFixtures, {workerStacks: Map<DataSet, Stack>
       const errors: string[] = [];
       context.on('weberror', webError => {
         const {message, stack} = webError.error();
-        if (message !== STALE_LAYOUT_MESSAGE) {
-          errors.push(stack || message);
-        }
+        errors.push(stack || message);
       });
       context.on('console', message => {
         if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text())) {

@@ -1,10 +1,10 @@
-import {COMPANY_ROLES, getDueState} from '@keelmark/core';
+import {COMPANY_ROLES, getShipState} from '@keelmark/core';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 
 import type {IconName} from '@components/Icon/Icon';
 import {TabBar} from '@components/TabBar/TabBar';
-import {useStoredFleetDeadlines} from '@domain/fleet/useCases/useFleetDeadlines';
+import {useFleet} from '@domain/fleet/useCases/useFleet';
 import {useHasRole} from '@domain/session/useCases/useProfile';
 import {AdminHomeScreen} from '@screens/admin/AdminHomeScreen/AdminHomeScreen';
 import {DueDatesScreen} from '@screens/fleet/DueDatesScreen/DueDatesScreen';
@@ -28,8 +28,8 @@ export function HomeTabs() {
   const today = useToday();
   const hasDueTable = useHasRole(COMPANY_ROLES);
   const isStaff = useHasRole(['staff']);
-  const overdueCount = useStoredFleetDeadlines()?.filter(
-    deadline => getDueState(deadline, today) === 'overdue',
+  const overdueCount = useFleet().data?.filter(
+    ship => getShipState(ship, today) === 'overdue',
   ).length;
 
   return (
@@ -37,12 +37,16 @@ export function HomeTabs() {
       screenOptions={{headerShown: false}}
       tabBar={props => <TabBar {...props} icons={ICONS} />}
     >
-      <Tabs.Screen name="Fleet" component={FleetScreen} options={{title: t('fleet.title')}} />
+      <Tabs.Screen
+        name="Fleet"
+        component={FleetScreen}
+        options={{title: t('fleet.title'), tabBarBadge: overdueCount}}
+      />
       {hasDueTable && (
         <Tabs.Screen
           name="DueDates"
           component={DueDatesScreen}
-          options={{title: t('fleet.due.title'), tabBarBadge: overdueCount}}
+          options={{title: t('fleet.due.title')}}
         />
       )}
       {isStaff && (

@@ -1,3 +1,5 @@
+import {useDeferredValue} from 'react';
+
 import {useReminderSync} from '@domain/reminders/useCases/useReminderSync';
 import {useHasRole} from '@domain/session/useCases/useProfile';
 import {useProfileSync} from '@domain/session/useCases/useProfileSync';
@@ -25,13 +27,19 @@ import {HomeTabs} from './HomeTabs';
 import {ShipTabs} from './ShipTabs';
 import {SignedInStack as Stack} from './signedInStack';
 
+function ReminderSync() {
+  useReminderSync();
+  return null;
+}
+
 /** A separate component, so that its subscriptions do not render the navigator again. */
 function BackgroundSync() {
   useProfileSync();
   useFleetSync();
-  useReminderSync();
   useRefetchOnReconnect();
-  return null;
+  // Reminders read every deadline from storage, which must not delay the first frame.
+  const hasRendered = useDeferredValue(true, false);
+  return hasRendered && <ReminderSync />;
 }
 
 export function SignedInNavigator() {

@@ -1,3 +1,5 @@
+import {memo} from 'react';
+
 import type {ColorName} from '@theme/theme';
 
 import {Icon, type IconName} from '../Icon/Icon';
@@ -5,7 +7,7 @@ import {Row} from '../Row/Row';
 import {Text} from '../Text/Text';
 
 /** A short piece of small text after an icon. */
-export function Fact({
+export const Fact = memo(function Fact({
   icon,
   text,
   color = 'textSecond',
@@ -22,4 +24,4 @@ export function Fact({
       </Text>
     </Row>
   );
-}
+});

@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 
 import {useTheme, type ColorName} from '@theme/theme';
 
@@ -14,7 +15,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({name, size = 20, color = 'textSecond'}: IconProps) {
+export const Icon = memo(function Icon({name, size = 20, color = 'textSecond'}: IconProps) {
   const {colors} = useTheme();
   return <MaterialDesignIcons name={name} size={size} color={colors[color]} aria-hidden />;
-}
+});

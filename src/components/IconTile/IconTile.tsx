@@ -1,3 +1,5 @@
+import {memo} from 'react';
+
 import {getTint, type Theme, type Tone} from '@theme/theme';
 
 import {Box} from '../Box/Box';
@@ -10,7 +12,12 @@ interface IconTileProps {
   radius?: keyof Theme['borderRadii'];
 }
 
-export function IconTile({icon, tone = 'blue', size = 38, radius = 'control'}: IconTileProps) {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone = 'blue',
+  size = 38,
+  radius = 'control',
+}: IconTileProps) {
   return (
     <Box
       width={size}
@@ -23,4 +30,4 @@ export function IconTile({icon, tone = 'blue', size = 38, radius = 'control'}: I
       <Icon name={icon} size={Math.round(size * 0.54)} color={tone} />
     </Box>
   );
-}
+});

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -8,6 +7,7 @@ import {Box} from '../Box/Box';
 import {EmptyState, type EmptyStateProps} from '../EmptyState/EmptyState';
 import {useContentPadding} from '../Screen/screenLayout';
 import {SectionLabel} from '../SectionLabel/SectionLabel';
+import {VirtualList} from '../VirtualList/VirtualList';
 import {getVisibleData, ResourcePlaceholder} from './ResourcePlaceholder';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -47,26 +47,23 @@ export function ResourceList<Item>({
   };
   const hasData = getVisibleData(resource) !== undefined;
 
-  function getLeadingLabel(item: Item, index: number): string | undefined {
+  function renderRow({item, index}: {item: Item; index: number}) {
     const label = getGroupLabel?.(item);
     const previous = items[index - 1];
-    return previous !== undefined && getGroupLabel?.(previous) === label ? undefined : label;
+    const startsGroup = previous === undefined || getGroupLabel?.(previous) !== label;
+    return (
+      <Box gap="xs" paddingBottom={isContiguous ? 'none' : 'sm'}>
+        {label !== undefined && startsGroup && <SectionLabel>{label}</SectionLabel>}
+        {renderItem(item, index)}
+      </Box>
+    );
   }
 
   return (
-    <FlashList
-      tabIndex={0}
+    <VirtualList
       data={hasData ? items : []}
       keyExtractor={getKey}
-      renderItem={({item, index}) => {
-        const label = getLeadingLabel(item, index);
-        return (
-          <Box gap="xs" paddingBottom={isContiguous ? 'none' : 'sm'}>
-            {label !== undefined && <SectionLabel>{label}</SectionLabel>}
-            {renderItem(item, index)}
-          </Box>
-        );
-      }}
+      renderItem={renderRow}
       ListHeaderComponent={
         header ? (
           <Box gap="sm" paddingBottom="sm">
@@ -84,8 +81,6 @@ export function ResourceList<Item>({
       contentContainerStyle={useContentPadding()}
       refreshControl={useRefreshControl(resource)}
       onEndReached={resource.loadMore}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
     />
   );
 }

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Svg, {Path} from 'react-native-svg';
 
@@ -27,7 +28,7 @@ export function StateShape({
   );
 }
 
-export function StateBadge({state}: {state: BadgeState}) {
+export const StateBadge = memo(function StateBadge({state}: {state: BadgeState}) {
   const {t} = useTranslation();
   return (
     <Pill
@@ -36,4 +37,4 @@ export function StateBadge({state}: {state: BadgeState}) {
       symbol={<StateShape state={state} />}
     />
   );
-}
+});

@@ -15,8 +15,10 @@ export function useReminderDeadlines() {
   const account = useAccount();
   const today = useToday();
   const {remindersOn} = useProfile();
-  const query = useHasRole(COMPANY_ROLES)
-    ? createFleetDeadlinesQuery(account)
-    : {...createUpcomingDeadlinesQuery(account, today), staleTime: UPCOMING_STALE_TIME_MS};
+  // Observing the whole due table reads megabytes from storage, so it is done only when needed.
+  const query =
+    useHasRole(COMPANY_ROLES) && remindersOn
+      ? createFleetDeadlinesQuery(account)
+      : {...createUpcomingDeadlinesQuery(account, today), staleTime: UPCOMING_STALE_TIME_MS};
   return useFleetDerivedList({...query, enabled: remindersOn});
 }

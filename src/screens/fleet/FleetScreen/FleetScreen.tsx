@@ -84,9 +84,7 @@ export function FleetScreen() {
         empty={empty}
         getKey={({ship}) => ship.id}
         getGroupLabel={() => listLabel}
-        renderItem={row => (
-          <ShipCard row={row} today={today} onPress={() => screen.openShip(row.ship)} />
-        )}
+        renderItem={row => <ShipCard row={row} today={today} onOpen={screen.openShip} />}
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
-import {getFlagName, isInspectionExpired, type CalendarDate} from '@keelmark/core';
+import {getFlagName, isInspectionExpired, type CalendarDate, type FleetShip} from '@keelmark/core';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Box} from '@components/Box/Box';
@@ -19,17 +20,21 @@ import type {FleetRow} from './fleetRows';
 interface ShipCardProps {
   row: FleetRow;
   today: CalendarDate;
-  onPress: () => void;
+  onOpen: (ship: FleetShip) => void;
 }
 
-export function ShipCard({row: {ship, state, alerts}, today, onPress}: ShipCardProps) {
+export const ShipCard = memo(function ShipCard({
+  row: {ship, state, alerts},
+  today,
+  onOpen,
+}: ShipCardProps) {
   const {t} = useTranslation();
   const {imoNumber, flagCode, earliestDueDate, openRecommendationCount, inspection} = ship;
   const needsLookup = isInspectionExpired(ship, useNow());
   const hasProblem = state === 'overdue' || alerts.length > 0;
 
   return (
-    <Card padding="lg" onPress={onPress} testID="ship-card">
+    <Card padding="lg" onPress={() => onOpen(ship)} testID="ship-card">
       <Row gap="md" alignItems="flex-start">
         <IconTile icon="ferry" size={52} tone={hasProblem ? 'red' : 'blue'} />
         <Box flex={1}>
@@ -76,4 +81,4 @@ export function ShipCard({row: {ship, state, alerts}, today, onPress}: ShipCardP
       </Row>
     </Card>
   );
-}
+});

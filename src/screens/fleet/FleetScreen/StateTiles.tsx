@@ -1,4 +1,5 @@
 import type {DueState} from '@keelmark/core';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Row} from '@components/Row/Row';
@@ -20,7 +21,11 @@ interface StateTilesProps {
 }
 
 /** Counts ships by their worst state. Each tile filters the list. */
-export function StateTiles({rows, selectedState, onToggle}: StateTilesProps) {
+export const StateTiles = memo(function StateTiles({
+  rows,
+  selectedState,
+  onToggle,
+}: StateTilesProps) {
   const {t} = useTranslation();
   return (
     <Row gap="sm" alignItems="stretch" flexWrap="wrap">
@@ -57,4 +62,4 @@ export function StateTiles({rows, selectedState, onToggle}: StateTilesProps) {
       })}
     </Row>
   );
-}
+});

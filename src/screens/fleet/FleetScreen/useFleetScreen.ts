@@ -1,6 +1,6 @@
 import {isInspectionExpired, LOOKUP_ROLES, type DueState, type FleetShip} from '@keelmark/core';
 import {useNavigation} from '@react-navigation/native';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 import {useFleet} from '@domain/fleet/useCases/useFleet';
 import {useShipSearch} from '@domain/fleet/useCases/useShipSearch';
@@ -16,24 +16,33 @@ import {hasErrorCode} from '@api/requestError';
 
 import {buildFleetRows, searchFleetRows} from './fleetRows';
 
+function toggleStateFilter(state: DueState): void {
+  setFilters({fleetState: state === useFilterStore.getState().fleetState ? null : state});
+}
+
 function useShipOpener() {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const lookup = useShipLookup();
+  const {mutate: lookUp} = useShipLookup();
 
-  return (ship: FleetShip) => {
-    const openOverview = () => navigation.navigate('Ship', {shipId: ship.id, screen: 'Overview'});
-    // Offline, the record of an expired inspection stays readable as it was.
-    if (isOffline || !isInspectionExpired(ship, new Date())) {
-      openOverview();
-      return;
-    }
-    lookup.mutate(ship.imoNumber, {
-      onSuccess: openOverview,
-      onError: error =>
-        hasErrorCode(error, 'offline') ? openOverview() : showToast('error', describeError(error)),
-    });
-  };
+  return useCallback(
+    (ship: FleetShip) => {
+      const openOverview = () => navigation.navigate('Ship', {shipId: ship.id, screen: 'Overview'});
+      // Offline, the record of an expired inspection stays readable as it was.
+      if (isOffline || !isInspectionExpired(ship, new Date())) {
+        openOverview();
+        return;
+      }
+      lookUp(ship.imoNumber, {
+        onSuccess: openOverview,
+        onError: error =>
+          hasErrorCode(error, 'offline')
+            ? openOverview()
+            : showToast('error', describeError(error)),
+      });
+    },
+    [navigation, isOffline, lookUp],
+  );
 }
 
 export function useFleetScreen() {
@@ -44,7 +53,6 @@ export function useFleetScreen() {
   const stateFilter = useFilterStore(state => state.fleetState);
   const [searchText, setSearchText] = useState('');
 
-  const deferredText = useDeferredValue(searchText);
   const serverText = useDebouncedValue(profile.role === 'staff' ? searchText.trim() : '');
   const serverSearch = useShipSearch(serverText || null);
   const serverMatches = serverText && !serverSearch.failure ? serverSearch.data : undefined;
@@ -53,9 +61,9 @@ export function useFleetScreen() {
   const rows = useMemo(() => {
     const matches = serverMatches
       ? buildFleetRows(serverMatches, today)
-      : searchFleetRows(allRows, deferredText);
+      : searchFleetRows(allRows, searchText);
     return matches.filter(row => stateFilter === null || row.state === stateFilter);
-  }, [allRows, serverMatches, deferredText, stateFilter, today]);
+  }, [allRows, serverMatches, searchText, stateFilter, today]);
 
   return {
     profile,
@@ -71,8 +79,7 @@ export function useFleetScreen() {
     searchText,
     setSearchText,
     stateFilter,
-    toggleStateFilter: (state: DueState) =>
-      setFilters({fleetState: state === stateFilter ? null : state}),
+    toggleStateFilter,
     clearFilters: () => {
       setSearchText('');
       setFilters({fleetState: null});
