@@ -54,9 +54,14 @@ export async function ensureDatabase(name: string): Promise<string> {
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await runOnServer(client =>
-    client.query(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`),
-  );
+  await runOnServer(async client => {
+    // `with (force)` fails for a role without superuser rights while autovacuum is in the database.
+    await client.query(
+      'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = user',
+      [name],
+    );
+    await client.query(`drop database if exists ${pg.escapeIdentifier(name)}`);
+  });
 }
 
 export interface TestDatabase {

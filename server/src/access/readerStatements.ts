@@ -20,7 +20,7 @@ export function defineReaderStatement<Values extends object, Row>(
         companyId: hideFromPlanner(companyId, 'uuid'),
         flagCode: hideFromPlanner(flagCode, 'text'),
       };
-      return buildQuery(reader, placeholders as Placeholders<Values>);
+      return buildQuery(reader, placeholders);
     },
   );
   return (database: Database, {role, userId, companyId, flagCode}: Reader, values: Values) =>
