@@ -6,7 +6,7 @@ const SHIP_COUNT = 60;
 test('a hidden Fleet does not render all its ships', async ({page, factory}) => {
   const owner = await factory.createOwner();
   for (let index = 0; index < SHIP_COUNT; index++) {
-    await factory.createShip(owner);
+    await factory.createGrantedShip(owner);
   }
   await signIn(page, owner.email);
   await expect(getShipCards(page).first()).toBeVisible();

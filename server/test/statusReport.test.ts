@@ -94,6 +94,12 @@ test.each([
   expect(text).toContain(GLYPH_NOTE);
 });
 
+test('prints the Maltese cross of a class notation as a plus', async () => {
+  const ship = await createShip();
+  await staff.patch(`/ships/${ship.id}/class`, {status: 'in_class', notation: '✠1A Tanker'});
+  expect(await fetchReportText(ship)).toContain('+1A Tanker');
+});
+
 describe.each([
   ['prose', 'Crop and renew the wasted shell plating. '],
   ['one word', 'W'],

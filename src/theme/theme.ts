@@ -11,6 +11,9 @@ export const LAYOUT = {
   wideBreakpoint: 760,
 };
 
+/** Text in bars that never scroll grows only this much, which leaves room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const CARD_SHADOW = {boxShadow: '0 2px 8px rgba(0, 0, 0, 0.08)'};
 
 export const lightTheme = createTheme({

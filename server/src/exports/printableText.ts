@@ -17,6 +17,9 @@ const font = parseFont(readFileSync(FONT_PATHS.normal));
 /** The library wraps a word in quadratic time, so longer words are split beforehand. */
 const LONG_WORD_PATTERN = /\S{200}(?=\S)/gu;
 
+/** The font lacks this mark of class notations, which plain text conventionally writes as a plus. */
+const MALTESE_CROSS_PATTERN = /✠/g;
+
 /** The library prints a character that the font lacks as a blank, so its code point is printed. */
 function escapeMissingGlyph(character: string): string {
   const codePoint = character.codePointAt(0) ?? 0;
@@ -31,6 +34,7 @@ function toPrintableText(text: string, isMultiline: boolean): string {
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .normalize('NFC')
+    .replace(MALTESE_CROSS_PATTERN, '+')
     .replace(LONG_WORD_PATTERN, '$&\n')
     .replace(/\P{ASCII}/gu, escapeMissingGlyph);
 }

@@ -1,6 +1,7 @@
 import {Row} from '../Row/Row';
 import {Text} from '../Text/Text';
 
+/** The value moves under its label when the two do not fit side by side. */
 export function InfoRow({
   label,
   value,
@@ -9,11 +10,9 @@ export function InfoRow({
   value: string | number | null | undefined;
 }) {
   return (
-    <Row alignItems="flex-start" gap="md" accessible>
-      <Text color="textSecond" maxWidth="50%">
-        {label}
-      </Text>
-      <Text variant="bodyMedium" flex={1} textAlign="right" selectable>
+    <Row flexWrap="wrap" justifyContent="space-between" columnGap="md" rowGap="none" accessible>
+      <Text color="textSecond">{label}</Text>
+      <Text variant="bodyMedium" maxWidth="100%" selectable>
         {value ?? '–'}
       </Text>
     </Row>

@@ -61,7 +61,12 @@ export function ResourceTable<Item>({columns, onPressRow, ...listProps}: Resourc
       return (
         <Box key={title} flex={flex} flexDirection="row">
           {typeof content === 'string' ? (
-            <Text variant={columnIndex === 0 ? 'bodyMedium' : 'body'} flex={1}>
+            <Text
+              variant={columnIndex === 0 ? 'bodyMedium' : 'body'}
+              flex={1}
+              minWidth={0}
+              numberOfLines={3}
+            >
               {content}
             </Text>
           ) : (

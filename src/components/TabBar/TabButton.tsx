@@ -1,6 +1,8 @@
 import type {LayoutChangeEvent} from 'react-native';
 import Animated, {useAnimatedStyle, withSpring} from 'react-native-reanimated';
 
+import {MAX_BAR_FONT_SCALE} from '@theme/theme';
+
 import {Box} from '../Box/Box';
 import {Icon, type IconName} from '../Icon/Icon';
 import {Text} from '../Text/Text';
@@ -57,14 +59,26 @@ export function TabButton({label, icon, badgeCount, isActive, onPress, onLayout}
             borderColor="card"
             backgroundColor="red"
           >
-            <Text variant="smallMedium" color="card" textAlign="center" numberOfLines={1}>
+            <Text
+              variant="smallMedium"
+              color="card"
+              textAlign="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              maxFontSizeMultiplier={1.1}
+            >
               {Math.min(badgeCount, MAX_BADGE_COUNT)}
               {badgeCount > MAX_BADGE_COUNT && '+'}
             </Text>
           </Box>
         )}
       </Animated.View>
-      <Text variant="smallMedium" color={isActive ? 'blue' : 'textSecond'} numberOfLines={1}>
+      <Text
+        variant="smallMedium"
+        color={isActive ? 'blue' : 'textSecond'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
+import {MAX_BAR_FONT_SCALE} from '@theme/theme';
+
 import {Box} from '../Box/Box';
 import {Row} from '../Row/Row';
 import {StateShape} from '../StateBadge/StateBadge';
@@ -25,7 +27,7 @@ export function TimelineAxis({scale, width}: {scale: TimelineScale; width: numbe
               variant="smallMedium"
               textAlign="center"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {label}
             </Text>

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {CARD_SHADOW, useTheme} from '@theme/theme';
+import {CARD_SHADOW, MAX_BAR_FONT_SCALE, useTheme} from '@theme/theme';
 
 import {Box} from '../Box/Box';
 import {IconButton, type IconButtonProps} from '../IconButton/IconButton';
@@ -72,11 +72,17 @@ export function TopBar({
               role="heading"
               color={tone ? 'card' : 'textMain'}
               numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
             >
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant="smallMedium" color={tone ? 'card' : 'textSecond'} numberOfLines={1}>
+              <Text
+                variant="smallMedium"
+                color={tone ? 'card' : 'textSecond'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
                 {subtitle}
               </Text>
             )}

@@ -26,10 +26,10 @@ export function AuditLogScreen({route}: RouteProps<'AuditLog'>) {
           renderCell: entry => describeAuditEntry(entry).title,
         },
         {title: t('fields.shipId'), flex: 2, renderCell: ({shipName}) => shipName},
-        {title: t('fields.userId'), flex: 2.5, renderCell: describeActor},
+        {title: t('fields.userId'), flex: 3.5, renderCell: describeActor},
         {
           title: t('admin.log.time'),
-          flex: 2,
+          flex: 2.5,
           renderCell: ({createdAt}) => formatTimestamp(createdAt),
         },
       ]}

@@ -14,6 +14,7 @@ import {ScrollContent} from '@components/ScrollContent/ScrollContent';
 import {SectionLabel} from '@components/SectionLabel/SectionLabel';
 import {Text} from '@components/Text/Text';
 import {describeOrganisation, describeRole} from '@i18n/describeProfile';
+import {MAX_BAR_FONT_SCALE} from '@theme/theme';
 import {getDeviceLocale, joinFacts} from '@utils/formatting';
 
 import {ReminderSettings} from './ReminderSettings';
@@ -30,10 +31,17 @@ export function SettingsScreen() {
     <Row gap="none" paddingBottom="xs">
       <Avatar name={organisation ?? describeRole(profile)} size={56} />
       <Box flex={1}>
-        <Text variant="strong" color="card">
+        <Text
+          variant="strong"
+          color="card"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {profile.email}
         </Text>
-        <Text color="card">{joinFacts(describeRole(profile), organisation)}</Text>
+        <Text color="card" numberOfLines={2} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {joinFacts(describeRole(profile), organisation)}
+        </Text>
       </Box>
     </Row>
   );
