@@ -21,7 +21,7 @@ async function pickFile(attributes: {accept: string; capture?: string}): Promise
 }
 
 export const pickers: FilePickers = {
-  pickDocument: mimeTypes => pickFile({accept: mimeTypes.join(',')}),
+  pickFile: mimeTypes => pickFile({accept: mimeTypes.join(',')}),
   pickPhoto: () => pickFile({accept: 'image/*'}),
   takePhoto: () => pickFile({accept: 'image/*', capture: 'environment'}),
 };

@@ -8,11 +8,16 @@ import notifee, {
 } from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
 
+import {i18n} from '@i18n/i18n';
 import type {LocalNotification, Notifications} from '@infra/device/notifications';
 
 import {listenForTaps} from './notificationTaps';
 
-const ANDROID_CHANNEL = {id: 'reminders', name: 'Due date reminders', sound: 'default'};
+const ANDROID_CHANNEL = {
+  id: 'reminders',
+  name: i18n.t('settings.reminders.toggle'),
+  sound: 'default',
+};
 
 async function isAuthorized({authorizationStatus}: NotificationSettings): Promise<boolean> {
   return (

@@ -38,8 +38,8 @@ function createExpectedResult(name: string | null) {
   };
 }
 
-describe('pickDocument', () => {
-  const pickPdf = () => pickers.pickDocument(['application/pdf']);
+describe('pickFile', () => {
+  const pickPdf = () => pickers.pickFile(['application/pdf']);
 
   beforeEach(() => {
     pick.mockResolvedValue([{uri: 'content://documents/1', name: null, type: null, size: null}]);

@@ -47,7 +47,7 @@ async function convertPhotoResponse(
 }
 
 export const pickers: FilePickers = {
-  async pickDocument(mimeTypes) {
+  async pickFile(mimeTypes) {
     try {
       const [{uri, name}] = await pick({type: mimeTypes.map(getPickerType)});
       const [copy] = await keepLocalCopy({

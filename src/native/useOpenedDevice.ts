@@ -1,17 +1,16 @@
 import {useEffect, useState} from 'react';
 import {Alert} from 'react-native';
 
+import {i18n} from '@i18n/i18n';
 import type {Device} from '@infra/device/device';
 
 const AUTOMATIC_RETRY_COUNT = 3;
 const RETRY_DELAY_MS = 300;
 
 function promptForRetry(onRetry: () => void) {
-  Alert.alert(
-    'Keelmark could not open its saved records',
-    'Nothing has been deleted. Try again, and restart your phone if this keeps happening.',
-    [{text: 'Try again', onPress: onRetry}],
-  );
+  Alert.alert(i18n.t('common.storageFailure.title'), i18n.t('common.storageFailure.message'), [
+    {text: i18n.t('common.retry'), onPress: onRetry},
+  ]);
 }
 
 /**

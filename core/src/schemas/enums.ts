@@ -2,7 +2,6 @@ export const ROLES = ['owner', 'manager', 'flag', 'psc', 'staff'] as const;
 export type Role = (typeof ROLES)[number];
 
 export const COMPANY_KINDS = ['owner', 'manager'] as const;
-export type CompanyKind = (typeof COMPANY_KINDS)[number];
 
 export const CLASS_STATUSES = ['in_class', 'suspended', 'withdrawn'] as const;
 export type ClassStatus = (typeof CLASS_STATUSES)[number];
@@ -31,16 +30,13 @@ export const RECOMMENDATION_STATUSES = ['open', 'cleared'] as const;
 export type RecommendationStatus = (typeof RECOMMENDATION_STATUSES)[number];
 
 export const OPERATION_RESULTS = ['completed', 'partial', 'postponed'] as const;
-export type OperationResult = (typeof OPERATION_RESULTS)[number];
 
 export const CHECKLIST_ANSWERS = ['yes', 'no', 'na'] as const;
 export type ChecklistAnswer = (typeof CHECKLIST_ANSWERS)[number];
 
 export const DOCUMENT_KINDS = ['certificate_copy', 'narrative_report', 'other'] as const;
-export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
 
 export const DOCUMENT_MIMES = ['application/pdf', 'text/markdown'] as const;
-export type DocumentMime = (typeof DOCUMENT_MIMES)[number];
 
 export const ATTACHMENT_CATEGORIES = ['general', 'crew', 'technical', 'commercial'] as const;
 export type AttachmentCategory = (typeof ATTACHMENT_CATEGORIES)[number];

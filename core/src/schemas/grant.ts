@@ -40,7 +40,6 @@ export const createGrantSchema = editableSchema
 export type CreateGrantInput = z.output<typeof createGrantSchema>;
 
 export const updateGrantSchema = editableSchema.extend(updateFields);
-export type UpdateGrantInput = z.output<typeof updateGrantSchema>;
 
 export const grantQuerySchema = searchQuerySchema.extend({
   shipId: idSchema.optional(),

@@ -73,7 +73,6 @@ const rejectedRowSchema = z.object({
   /** True when `overwrite` would accept the row. */
   conflict: z.boolean(),
 });
-export type RejectedRow = z.infer<typeof rejectedRowSchema>;
 
 const valuesSchema = z.record(z.string(), z.unknown());
 

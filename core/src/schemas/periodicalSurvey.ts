@@ -68,4 +68,3 @@ export const createContinuousItemSchema = editableItemSchema.extend(createFields
 export type CreateContinuousItemInput = z.output<typeof createContinuousItemSchema>;
 
 export const updateContinuousItemSchema = editableItemSchema.partial().extend(updateFields);
-export type UpdateContinuousItemInput = z.output<typeof updateContinuousItemSchema>;

@@ -45,4 +45,3 @@ export const createRecommendationSchema = editableSchema
 export type CreateRecommendationInput = z.output<typeof createRecommendationSchema>;
 
 export const updateRecommendationSchema = editableSchema.partial().extend(updateFields);
-export type UpdateRecommendationInput = z.output<typeof updateRecommendationSchema>;

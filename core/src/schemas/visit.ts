@@ -32,7 +32,6 @@ const editableSchema = z.strictObject({
 });
 
 export const createVisitSchema = editableSchema.extend(createFields);
-export type CreateVisitInput = z.output<typeof createVisitSchema>;
 
 export const updateVisitSchema = editableSchema.partial().extend(updateFields);
 export type UpdateVisitInput = z.output<typeof updateVisitSchema>;

@@ -20,7 +20,7 @@ import {
   listUsers,
   resendInvitation,
   updateUser,
-} from './userService';
+} from './userManagement';
 
 export function addUserRoutes(api: Api): void {
   const {database, mailQueue} = api.services;

@@ -4,7 +4,7 @@ import {matchesFilters} from '../database/expressions';
 import {ApiError, createFieldError} from '../http/apiError';
 import {findRecords} from '../records/recordQueries';
 
-export function createPublishedVisitError(): ApiError {
+function createPublishedVisitError(): ApiError {
   return new ApiError('conflict', 'This belongs to a published survey. Unpublish the survey first');
 }
 

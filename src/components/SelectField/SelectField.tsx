@@ -7,7 +7,7 @@ import {Box} from '../Box/Box';
 import {Field, getControlFrame, type FieldProps} from '../Field/Field';
 import {Icon} from '../Icon/Icon';
 
-export interface SelectOption {
+interface SelectOption {
   value: string;
   label: string;
 }

@@ -35,7 +35,7 @@ export async function pickAttachmentFile(
 ): Promise<StagedFile | null> {
   const {pickers, files} = account.device;
   const openPicker = {
-    files: () => pickers.pickDocument([...ATTACHMENT_MIMES, 'image/heic']),
+    files: () => pickers.pickFile([...ATTACHMENT_MIMES, 'image/heic']),
     photos: () => pickers.pickPhoto(),
     camera: () => pickers.takePhoto(),
   }[source];

@@ -61,6 +61,10 @@ export const common = {
     discard: 'Discard',
     stay: 'Keep editing',
   },
+  storageFailure: {
+    title: 'Keelmark could not open its saved records',
+    message: 'Nothing has been deleted. Try again, and restart your phone if this keeps happening.',
+  },
   crash: {
     title: 'This screen could not be shown',
     message: 'Your records and saved documents are safe.',

@@ -19,7 +19,7 @@ export interface Connectivity {
   subscribe(listener: (isReachable: boolean) => void): () => void;
 }
 
-export interface AppInfo {
+interface AppInfo {
   version: string;
   buildNumber: string;
 }

@@ -39,7 +39,7 @@ export interface TransferRequest {
   onProgress: (transferredBytes: number) => void;
 }
 
-export interface DownloadRequest extends TransferRequest {
+interface DownloadRequest extends TransferRequest {
   /** The parent directory must exist. */
   targetPath: string;
 }

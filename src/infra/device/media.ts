@@ -1,5 +1,5 @@
 /** A local copy inside `FileSystem.cacheDirectory`, which the caller removes. */
-export interface PickedFile {
+interface PickedFile {
   path: string;
   name: string | null;
 }
@@ -12,7 +12,7 @@ export type PickResult =
 
 /** Pickers report no media type, because theirs is unreliable: detect it from the bytes. */
 export interface FilePickers {
-  pickDocument(mimeTypes: readonly string[]): Promise<PickResult>;
+  pickFile(mimeTypes: readonly string[]): Promise<PickResult>;
   pickPhoto(): Promise<PickResult>;
   takePhoto(): Promise<PickResult>;
 }
@@ -23,7 +23,7 @@ export interface ImageSize {
   height: number;
 }
 
-export interface ImageConversion extends ImageSize {
+interface ImageConversion extends ImageSize {
   mime: 'image/jpeg' | 'image/png';
   /** JPEG quality from 0 to 1. */
   quality: number;

@@ -66,7 +66,7 @@ export function createMemoryDevice() {
       }),
       uploadFile: jest.fn(),
     },
-    pickers: {pickDocument: jest.fn(), pickPhoto: jest.fn(), takePhoto: jest.fn()},
+    pickers: {pickFile: jest.fn(), pickPhoto: jest.fn(), takePhoto: jest.fn()},
     images: {getImageSize: jest.fn(), convertImage: jest.fn()},
     sharing: {shareFile: jest.fn(), openInSystemViewer: jest.fn()},
     notifications: createNotifications(),

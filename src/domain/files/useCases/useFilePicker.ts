@@ -6,5 +6,5 @@ import {acceptPickedFile} from '../pickedFiles';
 export function useFilePicker(mimeTypes: readonly string[], maxBytes: number) {
   const account = useAccount();
   return async () =>
-    acceptPickedFile(account, await account.device.pickers.pickDocument(mimeTypes), maxBytes);
+    acceptPickedFile(account, await account.device.pickers.pickFile(mimeTypes), maxBytes);
 }
