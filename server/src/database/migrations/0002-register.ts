@@ -20,6 +20,7 @@ create table ships (
   "ownerCompanyId" uuid references companies,
   "managerCompanyId" uuid references companies
 );
+create index on ships (lower(name));
 create index on ships ("flagCode") include (id);
 create index on ships ("ownerCompanyId");
 create index on ships ("managerCompanyId");
