@@ -66,6 +66,21 @@ test('an export holds the rows of the chosen states and ships', async ({page, fa
   ]);
 });
 
+test('an export ends with the chosen period', async ({page, factory}) => {
+  const {owner, ship} = await factory.createOwnerWithShip();
+  for (const dayCount of [10, 200]) {
+    await factory.createSurvey(ship, {dueDate: getRelativeDate(dayCount)});
+  }
+  await signIn(page, owner.email, '/due');
+  await getButton(page, 'Filter').click();
+  await page.getByRole('checkbox', {name: '3 months'}).click();
+  await getButton(page, 'Show 1 item').click();
+
+  const file = await exportDueTable(page, 'xlsx');
+
+  expect(await readXlsxRows(file.bytes)).toMatchObject([{State: 'Due soon'}]);
+});
+
 test('the report opens in the viewer, and is shared with memoranda if chosen', async ({
   page,
   factory,

@@ -7,6 +7,10 @@ import type {AdminRoutes, AllRoutes} from './routeTypes';
 
 const PREFIXES = ['keelmark://'];
 
+function parseDate(text: string) {
+  return calendarDateSchema.safeParse(text).data;
+}
+
 const ADMIN_LINKS: Record<keyof AdminRoutes, string> = {
   AdminShips: 'admin/ships',
   AdminCompanies: 'admin/companies',
@@ -43,7 +47,14 @@ export const SIGNED_IN_LINKS: LinkingOptions<AllRoutes> = {
     // Keeps Fleet under a linked screen, so that its back button has a destination.
     initialRouteName: 'Home',
     screens: {
-      Home: {screens: {Fleet: 'fleet', DueDates: 'due', Admin: 'admin', Settings: 'settings'}},
+      Home: {
+        screens: {
+          Fleet: 'fleet',
+          DueDates: {path: 'due', parse: {from: parseDate, to: parseDate}},
+          Admin: 'admin',
+          Settings: 'settings',
+        },
+      },
       ...ADMIN_LINKS,
       FleetRecommendations: 'recommendations',
       FleetForecast: 'due/forecast',
@@ -67,7 +78,7 @@ export const SIGNED_IN_LINKS: LinkingOptions<AllRoutes> = {
       PeriodicalSurvey: 'ships/:shipId/surveys/:surveyId',
       ContinuousItems: {
         path: 'ships/:shipId/surveys/:surveyId/items',
-        parse: {dueDate: (text: string) => calendarDateSchema.safeParse(text).data},
+        parse: {dueDate: parseDate},
       },
       Recommendation: 'ships/:shipId/recommendations/:recommendationId',
       Visit: 'ships/:shipId/history/:visitId',

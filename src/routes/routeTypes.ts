@@ -10,7 +10,7 @@ export type SignedOutRoutes = {
 
 export type HomeTabRoutes = {
   Fleet: undefined;
-  DueDates: undefined;
+  DueDates: {from?: CalendarDate; to?: CalendarDate} | undefined;
   Admin: undefined;
   Settings: undefined;
 };
@@ -58,7 +58,7 @@ export type AdminRoutes = {
   CompanyForm: FormParams | undefined;
   UserForm: FormParams | undefined;
   ShipForm: FormParams | undefined;
-  GrantForm: Partial<ShipFormParams> | undefined;
+  GrantForm: Partial<ShipFormParams & {companyId: string}> | undefined;
   ClassForm: {shipId: string};
   CertificateForm: ShipFormParams & {visitId?: string; replacesId?: string};
   SurveyForm: ShipFormParams;

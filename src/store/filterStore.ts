@@ -1,8 +1,14 @@
-import type {DueState} from '@keelmark/core';
+import type {CalendarDate, DueState} from '@keelmark/core';
 import {create} from 'zustand';
 
+/** Inclusive bounds on the due date. */
+export interface DueDateRange {
+  from?: CalendarDate;
+  to?: CalendarDate;
+}
+
 /** An empty list does not filter. */
-export interface DeadlineFilter {
+export interface DeadlineFilter extends DueDateRange {
   states: DueState[];
   shipIds: string[];
 }

@@ -68,6 +68,7 @@ export const deadlineFilterSchema = z
     state: createListParameterSchema(createEnumSchema(DUE_STATES)),
     shipId: createListParameterSchema(idSchema),
     from: calendarDateSchema.optional(),
+    to: calendarDateSchema.optional(),
   })
   .refine(query => query.state === undefined || query.today !== undefined, {
     path: ['today'],

@@ -82,12 +82,13 @@ export const FLEET_ROUTES = [
   }),
 
   defineRoute('GET /fleet/due', ROLES, request => {
-    const {shipId, state, today, from, ...pageQuery} = fleetDeadlineQuerySchema.parse(
+    const {shipId, state, today, from, to, ...pageQuery} = fleetDeadlineQuerySchema.parse(
       request.query,
     );
     const deadlines = listFleetDeadlines(request)
       .filter(deadline => !shipId || shipId.includes(deadline.shipId))
       .filter(deadline => !from || deadline.dueDate >= from)
+      .filter(deadline => !to || deadline.dueDate <= to)
       .filter(
         deadline =>
           !state || !today || state.some(dueState => matchesDueState(deadline, dueState, today)),

@@ -68,6 +68,7 @@ const READS: [string, z.ZodType, string[]][] = [
       '/fleet/due',
       `/fleet/due?shipId=${SEED_IDS.bittern}`,
       `/fleet/due?from=${getRelativeDate(20)}`,
+      `/fleet/due?to=${getRelativeDate(20)}`,
       '/fleet/due?state=ok',
     ],
   ],

@@ -19,6 +19,7 @@ import {TimelineAxis, TimelineLegend} from './TimelineAxis';
 import {
   createTimelineScale,
   findDeadlinesNear,
+  getDefaultSpan,
   TIMELINE_SPANS,
   type TimelineSpan,
 } from './timelineScale';
@@ -63,7 +64,8 @@ export function Timeline<Item extends Deadline>({
   const {t} = useTranslation();
   const today = useToday();
   const {left, width} = useTrackBounds();
-  const [span, setSpan] = useState<TimelineSpan>('cycle');
+  const [chosenSpan, setSpan] = useState<TimelineSpan>();
+  const span = chosenSpan ?? getDefaultSpan(deadlines, today);
   const [selection, setSelection] = useState<Pick<TimelineRow<Item>, 'title' | 'deadlines'>>();
   const scale = useMemo(
     () => createTimelineScale(span, deadlines, today),

@@ -1,4 +1,4 @@
-import {createTimelineScale, findDeadlinesNear} from './timelineScale';
+import {createTimelineScale, findDeadlinesNear, getDefaultSpan} from './timelineScale';
 
 const TODAY = '2027-01-31';
 
@@ -42,6 +42,13 @@ test('the year contains today and the next twelve months', () => {
 test('a date outside the scale is clamped to its edge', () => {
   const {getFraction} = createScale('year');
   expect(['1990-01-01', '2090-01-01'].map(getFraction)).toEqual([0, 1]);
+});
+
+test.each([
+  ['2028-01-31', 'year'],
+  ['2028-02-01', 'cycle'],
+])('with the last due date on %s, the default span is the %s', (dueDate, expected) => {
+  expect(getDefaultSpan([buildDeadline(dueDate)], TODAY)).toBe(expected);
 });
 
 describe('a tap', () => {

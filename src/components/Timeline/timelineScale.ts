@@ -33,6 +33,11 @@ function getCycleRange(
   return [toMonthStart(cycleEnd, -CYCLE_MONTHS - 2), CYCLE_MONTHS + 7];
 }
 
+/** The shorter span, when it shows every one of the sorted `deadlines`. */
+export function getDefaultSpan(deadlines: readonly Deadline[], today: CalendarDate): TimelineSpan {
+  return (deadlines.at(-1)?.dueDate ?? today) <= addCalendarMonths(today, 12) ? 'year' : 'cycle';
+}
+
 /** `deadlines` are sorted by due date. */
 export function createTimelineScale(
   span: TimelineSpan,

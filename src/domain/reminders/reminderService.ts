@@ -17,7 +17,7 @@ export interface ReminderRequest {
   /** Empty when reminders are off. */
   deadlines: readonly FleetDeadline[];
   reminderDays: number;
-  fleetLink: string;
+  hasDueTable: boolean;
 }
 
 /** Adds the deadlines of the reminders that have fired, and drops those that are past due. */
@@ -34,7 +34,7 @@ async function updateSchedule(
   {device: {notifications}}: Account,
   reminders: readonly PlannedReminder[],
   pending: {ids: string[]; entries: ReminderState['scheduled']},
-  fleetLink: string,
+  hasDueTable: boolean,
 ): Promise<ReminderState['scheduled']> {
   const obsoleteIds = pending.ids.filter(id => !reminders.some(reminder => reminder.id === id));
   if (obsoleteIds.length > 0) {
@@ -43,7 +43,7 @@ async function updateSchedule(
 
   const scheduled: ReminderState['scheduled'] = {};
   for (const {id, timestamp, deadlines} of reminders) {
-    const notification = composeReminder(id, deadlines, fleetLink);
+    const notification = composeReminder(id, deadlines, hasDueTable);
     const content = JSON.stringify({...notification, timestamp});
     if (!pending.ids.includes(id) || pending.entries[id]?.content !== content) {
       await notifications.scheduleNotification(notification, timestamp);
@@ -55,7 +55,7 @@ async function updateSchedule(
 
 async function applyReminders(
   account: Account,
-  {deadlines, reminderDays, fleetLink}: ReminderRequest,
+  {deadlines, reminderDays, hasDueTable}: ReminderRequest,
 ): Promise<void> {
   const {storage, device} = account;
   // Without permission nothing would be shown, yet the deadlines would count as notified.
@@ -81,7 +81,7 @@ async function applyReminders(
   if (firstMissed) {
     const id = `missed-${getDeadlineKey(firstMissed)}`;
     await device.notifications.displayNotification(
-      composeReminder(id, [firstMissed, ...otherMissed], fleetLink),
+      composeReminder(id, [firstMissed, ...otherMissed], hasDueTable),
     );
   }
   const notifiedState = {
@@ -94,7 +94,7 @@ async function applyReminders(
     account,
     plan.scheduled,
     {ids: pendingIds, entries: state.scheduled},
-    fleetLink,
+    hasDueTable,
   );
   storage.write(STATE_KEY, {...notifiedState, scheduled});
 }

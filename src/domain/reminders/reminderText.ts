@@ -1,3 +1,4 @@
+import {appendQuery} from '@api/paths';
 import {describeDeadline} from '@i18n/describeDeadline';
 import {i18n} from '@i18n/i18n';
 import type {LocalNotification} from '@infra/device/notifications';
@@ -7,20 +8,22 @@ import type {DeadlineGroup} from './reminderPlan';
 
 const MAX_LISTED_COUNT = 4;
 
-function getReminderLink([first, ...others]: DeadlineGroup, fleetLink: string): string {
-  if (others.length === 0) {
+function getReminderLink([first, ...others]: DeadlineGroup, hasDueTable: boolean): string {
+  const last = others.at(-1);
+  if (!last) {
     return getDeadlineLink(first.shipId, first);
   }
-  return others.every(({shipId}) => shipId === first.shipId)
-    ? `/ships/${first.shipId}/schedule`
-    : fleetLink;
+  if (others.every(({shipId}) => shipId === first.shipId)) {
+    return `/ships/${first.shipId}/schedule`;
+  }
+  return hasDueTable ? appendQuery('/due', {from: first.dueDate, to: last.dueDate}) : '/fleet';
 }
 
-/** `fleetLink` is opened when `deadlines` belong to several ships. */
+/** `deadlines` are sorted by due date. */
 export function composeReminder(
   id: string,
   deadlines: DeadlineGroup,
-  fleetLink: string,
+  hasDueTable: boolean,
 ): LocalNotification {
   const lines = deadlines
     .slice(0, MAX_LISTED_COUNT)
@@ -37,6 +40,6 @@ export function composeReminder(
       date,
     }),
     body: lines.join('\n'),
-    link: getReminderLink(deadlines, fleetLink),
+    link: getReminderLink(deadlines, hasDueTable),
   };
 }

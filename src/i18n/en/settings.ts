@@ -8,7 +8,7 @@ export const settings = {
   reminders: {
     title: 'Reminders',
     toggle: 'Due date reminders',
-    toggleHint: 'Arrive without a connection too',
+    toggleHint: 'They also work offline',
     days: 'Days ahead',
     daysTitle: 'How early should we remind you?',
     daysValue_one: '{{count, number}} day before each due date',

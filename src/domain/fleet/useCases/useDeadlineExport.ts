@@ -10,7 +10,7 @@ import {downloadGeneratedFile} from '../../files/generatedFiles';
 import {copyForSharing} from '../../files/localFile';
 
 /** Returns a function that exports the filtered due table and opens the share sheet. */
-export function useDeadlineExport({states, shipIds}: DeadlineFilter) {
+export function useDeadlineExport({states, shipIds, from, to}: DeadlineFilter) {
   const {t} = useTranslation();
   const account = useAccount();
   const today = useToday();
@@ -20,6 +20,8 @@ export function useDeadlineExport({states, shipIds}: DeadlineFilter) {
         today,
         state: states.join(),
         shipId: shipIds.join(),
+        from,
+        to,
       }),
       title: `${t('fleet.due.title')} ${today}`,
       mime: EXPORT_MIMES[format],

@@ -15,7 +15,7 @@ export function useReminderSync(): void {
   const account = useAccount();
   const {remindersOn, reminderDays} = useProfile();
   const {data, fetchedAt} = useReminderDeadlines();
-  const fleetLink = useHasRole(COMPANY_ROLES) ? '/due' : '/fleet';
+  const hasDueTable = useHasRole(COMPANY_ROLES);
   const {isGranted} = useNotificationPermission();
   const today = useToday();
   const timeZoneOffset = useNow().getTimezoneOffset();
@@ -23,14 +23,14 @@ export function useReminderSync(): void {
   useEffect(() => {
     const deadlines = remindersOn ? data : [];
     if (deadlines) {
-      runInBackground(syncReminders(account, {deadlines, reminderDays, fleetLink}));
+      runInBackground(syncReminders(account, {deadlines, reminderDays, hasDueTable}));
     }
   }, [
     account,
     remindersOn,
     reminderDays,
     data,
-    fleetLink,
+    hasDueTable,
     fetchedAt,
     isGranted,
     today,

@@ -29,7 +29,7 @@ export function DueDatesScreen() {
   const columns: TableColumn<FleetDeadline>[] = [
     {title: t('fleet.due.ship'), flex: 3, renderCell: ({shipName}) => shipName},
     {title: t('fleet.due.item'), flex: 5, renderCell: describeDeadline},
-    {title: t('fleet.due.dueDate'), flex: 2.4, renderCell: ({dueDate}) => formatDate(dueDate)},
+    {title: t('fleet.due.dueDate'), flex: 2.9, renderCell: ({dueDate}) => formatDate(dueDate)},
     {
       title: t('fleet.due.timeLeft'),
       flex: 2.6,

@@ -1,4 +1,10 @@
-import {DUE_STATES, type CalendarDate, type FleetDeadline, type FleetShip} from '@keelmark/core';
+import {
+  addCalendarMonths,
+  DUE_STATES,
+  type CalendarDate,
+  type FleetDeadline,
+  type FleetShip,
+} from '@keelmark/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -15,6 +21,7 @@ import {searchItems} from '@utils/search';
 
 import {filterDeadlines} from './deadlineFilter';
 
+const PERIOD_MONTHS = [3, 6, 12];
 const MAX_SHIP_CHIPS = 30;
 const MIN_SHIPS_FOR_SEARCH = 12;
 
@@ -64,6 +71,21 @@ export function FilterSheet({
             onPress={() => setFilter({...filter, states: toggleValue(states, state)})}
           />
         ))}
+      </Row>
+      <SectionLabel>{t('fleet.due.period')}</SectionLabel>
+      <Row flexWrap="wrap">
+        {PERIOD_MONTHS.map(monthCount => {
+          const to = addCalendarMonths(today, monthCount);
+          const isSelected = filter.to === to && filter.from === undefined;
+          return (
+            <Chip
+              key={monthCount}
+              label={t('fleet.due.months', {count: monthCount})}
+              isSelected={isSelected}
+              onPress={() => setFilter({states, shipIds, to: isSelected ? undefined : to})}
+            />
+          );
+        })}
       </Row>
       <SectionLabel>{t('fleet.due.ship')}</SectionLabel>
       {ships.length >= MIN_SHIPS_FOR_SEARCH && (

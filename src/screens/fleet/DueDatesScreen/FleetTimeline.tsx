@@ -1,6 +1,7 @@
 import {
   findWindowOverlaps,
   getDueState,
+  getShipState,
   getWorstState,
   groupBy,
   listShipAlerts,
@@ -20,34 +21,29 @@ export function FleetTimeline(props: Omit<ComponentProps<typeof Timeline<FleetDe
   const {t} = useTranslation();
   const today = useToday();
   const ships = useFleet().data;
-  const alertsByShipId = useMemo(
-    () => new Map(ships?.map(ship => [ship.id, listShipAlerts(ship, today)])),
-    [ships, today],
-  );
+  const shipsById = useMemo(() => new Map(ships?.map(ship => [ship.id, ship])), [ships]);
 
   const rows = useMemo(
     () =>
       [...groupBy(props.deadlines, ({shipId}) => shipId)].map(([id, deadlines]) => {
         const overlaps = findWindowOverlaps(deadlines, today);
         const nextDue = t('planning.timeline.firstDue', {date: deadlines[0].dueDate});
+        const ship = shipsById.get(id);
+        // A filter can hide the deadline that decides the ship's state.
+        const state = ship
+          ? getShipState(ship, today)
+          : getWorstState(deadlines.map(deadline => getDueState(deadline, today)));
         return {
           id,
           deadlines,
           overlaps,
-          alerts: alertsByShipId.get(id),
+          alerts: ship && listShipAlerts(ship, today),
           title: deadlines[0].shipName,
           caption: [nextDue, ...overlaps.slice(0, 1).map(describeOverlap)].join('\n'),
-          badge: (
-            <StateBadge
-              state={
-                getWorstState(deadlines.map(deadline => getDueState(deadline, today))) ??
-                'no_due_dates'
-              }
-            />
-          ),
+          badge: <StateBadge state={state ?? 'no_due_dates'} />,
         };
       }),
-    [props.deadlines, alertsByShipId, today, t],
+    [props.deadlines, shipsById, today, t],
   );
 
   return <Timeline {...props} rows={rows} />;

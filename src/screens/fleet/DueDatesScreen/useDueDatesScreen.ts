@@ -15,7 +15,8 @@ import {
   type DeadlineFilter,
 } from '@store/filterStore';
 
-import {filterDeadlines} from './deadlineFilter';
+import {filterDeadlines, listRangeLabels} from './deadlineFilter';
+import {useLinkedRange} from './useLinkedRange';
 
 export function useDueDatesScreen() {
   const {t} = useTranslation();
@@ -25,6 +26,7 @@ export function useDueDatesScreen() {
   const resource = useFleetDeadlines();
   const ships = useFleet().data ?? [];
   const filter = useFilterStore(state => state.deadlineFilter);
+  useLinkedRange();
   const filterSheet = useDisclosure();
   const deadlines = useMemo(
     () => filterDeadlines(resource.data ?? [], filter, today),
@@ -41,6 +43,7 @@ export function useDueDatesScreen() {
     exportSheet: useDisclosure(),
     openForecast: () => navigation.navigate('FleetForecast'),
     filterLabels: [
+      ...listRangeLabels(filter),
       ...filter.states.map(state => t(`enums.state.${state}`)),
       ...filter.shipIds.map(shipId => ships.find(({id}) => id === shipId)?.name ?? t('ship.title')),
     ],

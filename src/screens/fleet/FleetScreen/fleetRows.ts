@@ -30,7 +30,18 @@ function getLookupTime({ship}: FleetRow): number {
   return ship.inspection ? Date.parse(ship.inspection.lookedUpAt) : 0;
 }
 
-/** Orders by latest inspection, then urgency. The sort is stable, so ties stay in name order. */
+/** A ship with no due date sorts last. */
+function compareDueDates({ship: left}: FleetRow, {ship: right}: FleetRow): number {
+  if (left.earliestDueDate === right.earliestDueDate) {
+    return 0;
+  }
+  if (left.earliestDueDate === null || right.earliestDueDate === null) {
+    return left.earliestDueDate === null ? 1 : -1;
+  }
+  return left.earliestDueDate < right.earliestDueDate ? -1 : 1;
+}
+
+/** Orders by latest inspection, urgency and due date. The stable sort keeps ties in name order. */
 export function buildFleetRows(ships: readonly FleetShip[], today: CalendarDate): FleetRow[] {
   return ships
     .map(ship => ({
@@ -41,7 +52,9 @@ export function buildFleetRows(ships: readonly FleetShip[], today: CalendarDate)
     }))
     .sort(
       (left, right) =>
-        getLookupTime(right) - getLookupTime(left) || getUrgencyRank(left) - getUrgencyRank(right),
+        getLookupTime(right) - getLookupTime(left) ||
+        getUrgencyRank(left) - getUrgencyRank(right) ||
+        compareDueDates(left, right),
     );
 }
 
