@@ -1,7 +1,15 @@
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 
 /** The open state of a dialog or sheet. */
 export function useDisclosure() {
   const [isOpen, setIsOpen] = useState(false);
-  return {isOpen, open: () => setIsOpen(true), close: () => setIsOpen(false)};
+
+  function open() {
+    // A tap on a control keeps the keyboard open, and it would cover the dialog or sheet.
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return {isOpen, open, close: () => setIsOpen(false)};
 }

@@ -1,5 +1,6 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useRef, useState} from 'react';
+import {Keyboard} from 'react-native';
 
 export type LeaveGuard = ReturnType<typeof useLeaveGuard>;
 
@@ -13,6 +14,7 @@ export function useLeaveGuard(hasChanges: boolean) {
     if (isSavedRef.current) {
       navigation.dispatch(action);
     } else {
+      Keyboard.dismiss();
       setBlockedAction(action);
     }
   });

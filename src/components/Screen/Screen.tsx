@@ -52,7 +52,12 @@ export function Screen({
 
   return (
     <Box flex={1} backgroundColor="page" style={{paddingLeft: left, paddingRight: right}}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home bar, so the footer needs no padding for it.
+        keyboardVerticalOffset={footer ? -bottomInset : 0}
+        style={styles.fill}
+      >
         <TopBar {...topBar} actions={[...actions, ...refreshActions]} maxWidth={maxWidth} />
         {resource && <FreshnessStrip resource={resource} />}
         <Box flex={1}>

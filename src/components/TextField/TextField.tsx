@@ -47,6 +47,8 @@ export function TextField({
           placeholderTextColor={colors.textFaint}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // An iOS number pad has no key that closes it unless a return key is named.
+          enterKeyHint={inputProps.inputMode === 'numeric' ? 'done' : undefined}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           {...inputProps}

@@ -40,6 +40,7 @@ export function SignInScreen() {
               name="email"
               label={t('auth.email')}
               enterKeyHint="next"
+              submitBehavior="submit"
               onSubmitEditing={screen.focusPassword}
             />
             <Box>
