@@ -2,7 +2,7 @@ import {Box} from '../Box/Box';
 import {Text} from '../Text/Text';
 
 function getInitials(name: string): string {
-  const words = name.split(/[\s.@_-]+/).filter(Boolean);
+  const words = name.split(/[\s.@&_-]+/).filter(Boolean);
   return words
     .slice(0, 2)
     .map(word => Array.from(word)[0])

@@ -1,4 +1,4 @@
-import {isCurrentCertificate, isEndorsementMissed, type Certificate} from '@keelmark/core';
+import {isEndorsementMissed, type Certificate} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/Button/Button';
@@ -9,7 +9,7 @@ import {Text} from '@components/Text/Text';
 import {useToday} from '@store/clockStore';
 import {formatDate, formatOptionalDate, formatWindow} from '@utils/formatting';
 
-import {CertificateBadge} from '../shared/CertificateBadge';
+import {CertificateBadge, getCountdownDate} from '../shared/CertificateBadge';
 import {HeroCard} from '../shared/HeroCard';
 import {SavedMark} from '../shared/SavedMark';
 import {useShipNavigation} from '../shared/useShipNavigation';
@@ -25,7 +25,7 @@ export function CertificateSummary({certificate}: {certificate: Certificate}) {
         icon="certificate"
         title={certificate.title}
         badges={<CertificateBadge certificate={certificate} />}
-        dueDate={isCurrentCertificate(certificate) ? expiryDate : null}
+        dueDate={getCountdownDate(certificate)}
       >
         {isEndorsementMissed(certificate, today) && (
           <Notice tone="red" message={t('enums.alert.endorsement_missed')} />
@@ -56,7 +56,7 @@ export function CertificateSummary({certificate}: {certificate: Certificate}) {
           label={t('fields.lastEndorsedDate')}
           value={formatOptionalDate(certificate.lastEndorsedDate)}
         />
-        <InfoRow label={t('fields.window')} value={formatWindow(certificate)} />
+        <InfoRow label={t('ship.certificates.window')} value={formatWindow(certificate)} />
       </InfoCard>
     </>
   );

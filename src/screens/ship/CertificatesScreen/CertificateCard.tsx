@@ -7,7 +7,7 @@ import {describeDaysLeft} from '@i18n/describeDeadline';
 import {useToday} from '@store/clockStore';
 import {formatWindow} from '@utils/formatting';
 
-import {CertificateBadge} from '../shared/CertificateBadge';
+import {CertificateBadge, getCountdownDate} from '../shared/CertificateBadge';
 import {SavedMark} from '../shared/SavedMark';
 import {useShipNavigation} from '../shared/useShipNavigation';
 
@@ -17,15 +17,15 @@ export function CertificateCard({certificate}: {certificate: Certificate}) {
   const {id, shipId, title, kind, issueDate, expiryDate, lastEndorsedDate, documentId} =
     certificate;
   const {openCertificate} = useShipNavigation(shipId);
-  const isCurrent = isCurrentCertificate(certificate);
-  const window = isCurrent ? formatWindow(certificate) : null;
+  const countdownDate = getCountdownDate(certificate);
+  const window = isCurrentCertificate(certificate) ? formatWindow(certificate) : null;
   return (
     <RecordCard
       badge={<CertificateBadge certificate={certificate} />}
       reference={t(`enums.option.${kind}`)}
       title={title}
       keyDate={expiryDate && t('ship.expires', {date: expiryDate})}
-      keyDateNote={isCurrent && expiryDate ? describeDaysLeft(expiryDate, today) : null}
+      keyDateNote={countdownDate && describeDaysLeft(countdownDate, today)}
       footer={
         <>
           <Fact icon="calendar-edit" text={t('ship.certificates.issued', {date: issueDate})} />

@@ -10,7 +10,8 @@ import {ClassCard} from '../shared/ClassCard';
 import {HeroCard} from '../shared/HeroCard';
 import {ShipScreen} from '../shared/ShipScreen';
 import {useShipNavigation} from '../shared/useShipNavigation';
-import {GeneralDataCard} from './GeneralDataCard';
+import {FirstDeadlineRow} from './FirstDeadlineRow';
+import {GeneralData} from './GeneralData';
 import {SaveShipCard} from './SaveShipCard';
 import {SectionTiles} from './SectionTiles';
 import {useOverviewScreen} from './useOverviewScreen';
@@ -30,7 +31,7 @@ export function OverviewScreen({shipId}: ShipTabProps) {
       resource={resource}
     >
       <ResourceView resource={resource}>
-        {({status, state, earliestDueDate}) => (
+        {({status, state, firstDeadline}) => (
           <>
             <HeroCard
               icon="ferry"
@@ -39,18 +40,19 @@ export function OverviewScreen({shipId}: ShipTabProps) {
                 t('fleet.imoNumber', {imoNumber: status.ship.imoNumber}),
                 status.ship.shipType,
               )}
-              dueDate={earliestDueDate}
               badges={
                 <>
                   <StateBadge state={status.classRecord?.status ?? 'no_class'} />
                   <StateBadge state={state ?? 'no_due_dates'} />
                 </>
               }
-            />
-            <SectionTiles status={status} />
-            <GeneralDataCard ship={status.ship} />
-            <ClassCard classRecord={status.classRecord} />
+            >
+              <GeneralData ship={status.ship} />
+            </HeroCard>
+            {firstDeadline && <FirstDeadlineRow shipId={shipId} deadline={firstDeadline} />}
             <SaveShipCard status={status} />
+            <ClassCard classRecord={status.classRecord} />
+            <SectionTiles status={status} />
           </>
         )}
       </ResourceView>

@@ -1,10 +1,12 @@
 import type {ShipStatus} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
+import {Box} from '@components/Box/Box';
 import {Button} from '@components/Button/Button';
+import {Card} from '@components/Card/Card';
 import {Fact} from '@components/Fact/Fact';
-import {InfoCard} from '@components/InfoCard/InfoCard';
 import {ProgressBar} from '@components/ProgressBar/ProgressBar';
+import {Row} from '@components/Row/Row';
 import {Text} from '@components/Text/Text';
 import {useSavedShip} from '@domain/ship/useCases/useSavedShip';
 import {useAsyncAction} from '@hooks/useAsyncAction';
@@ -24,22 +26,37 @@ export function SaveShipCard({status}: {status: ShipStatus}) {
   const isPartial = isRequested && savedCount < fileCount;
   const progress = t('files.saveShip.progress', {savedCount, fileCount});
   return (
-    <InfoCard icon="download-circle" title={t('files.saveShip.title')}>
-      <Text color="textSecond">{t('files.saveShip.hint')}</Text>
-      <Text variant="bodyMedium">
-        {t('files.saveShip.summary', {count: fileCount, sizeBytes: totalBytes})}
-      </Text>
+    <Card>
+      <Row flexWrap="wrap">
+        <Box flexGrow={1} flexShrink={1} flexBasis="30%">
+          {isRequested && !isPartial && (
+            <Fact icon="check-circle" color="green" text={t('files.savedOffline')} />
+          )}
+          <Text variant="smallMedium">
+            {t('files.saveShip.summary', {count: fileCount, sizeBytes: totalBytes})}
+          </Text>
+        </Box>
+        {isRequested ? (
+          <Button
+            variant="text"
+            isCompact
+            label={t(isPartial ? 'common.cancel' : 'files.saveShip.remove')}
+            isDisabled={isOffline}
+            onPress={removal.run}
+          />
+        ) : (
+          <Button
+            variant="outline"
+            isCompact
+            icon="download"
+            label={t('files.saveShip.action')}
+            isDisabled={isOffline}
+            onPress={saving.run}
+          />
+        )}
+      </Row>
       {!isRequested && isOffline && (
         <Fact icon="cloud-off" color="amber" text={t('common.needsConnection')} />
-      )}
-      {!isRequested && (
-        <Button
-          variant="outline"
-          icon="download"
-          label={t('files.saveShip.action')}
-          isDisabled={isOffline}
-          onPress={saving.run}
-        />
       )}
       {isPartial && (
         <>
@@ -58,18 +75,6 @@ export function SaveShipCard({status}: {status: ShipStatus}) {
           />
         </>
       )}
-      {isRequested && !isPartial && (
-        <Fact icon="check-circle" color="green" text={t('files.savedOffline')} />
-      )}
-      {isRequested && (
-        <Button
-          variant="text"
-          isCompact
-          label={t(isPartial ? 'common.cancel' : 'files.saveShip.remove')}
-          isDisabled={isOffline}
-          onPress={removal.run}
-        />
-      )}
-    </InfoCard>
+    </Card>
   );
 }

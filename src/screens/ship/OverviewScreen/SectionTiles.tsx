@@ -15,8 +15,13 @@ function useTileCaptions(status: ShipStatus): Record<Exclude<ShipTabName, 'Overv
   const {t} = useTranslation();
   const {ship, lastVisit, certificates, periodicalSurveys, recommendations} = status;
 
-  function describeCount(list: ResourceState<readonly unknown[]>): string {
-    return list.data ? t('ship.overview.count', {count: list.data.length}) : describeAbsence(list);
+  function describeCount(
+    unit: 'file' | 'visit' | 'checklist' | 'report',
+    list: ResourceState<readonly unknown[]>,
+  ): string {
+    return list.data
+      ? t(`ship.overview.${unit}Count`, {count: list.data.length})
+      : describeAbsence(list);
   }
 
   return {
@@ -29,10 +34,11 @@ function useTileCaptions(status: ShipStatus): Record<Exclude<ShipTabName, 'Overv
       count: recommendations.filter(isOpenItem).length,
     }),
     Endorsement: lastVisit ? formatDate(lastVisit.date) : t('ship.overview.count', {count: 0}),
-    Attachments: describeCount(useShipList(ship.id, 'attachments')),
-    History: describeCount(useShipList(ship.id, 'surveys')),
-    Checklists: describeCount(useShipList(ship.id, 'checklists')),
+    Attachments: describeCount('file', useShipList(ship.id, 'attachments')),
+    History: describeCount('visit', useShipList(ship.id, 'surveys')),
+    Checklists: describeCount('checklist', useShipList(ship.id, 'checklists')),
     Reports: describeCount(
+      'report',
       selectResource(useShipList(ship.id, 'documents'), documents => documents.filter(isReport)),
     ),
   };

@@ -1,4 +1,4 @@
-import {getShipState, summarizeShip} from '@keelmark/core';
+import {getShipState, listDeadlines, summarizeShip} from '@keelmark/core';
 
 import {useShipStatus} from '@domain/ship/useCases/useShipSection';
 import {selectResource} from '@infra/resourceState';
@@ -6,8 +6,9 @@ import {useToday} from '@store/clockStore';
 
 export function useOverviewScreen(shipId: string) {
   const today = useToday();
-  return selectResource(useShipStatus(shipId), status => {
-    const summary = summarizeShip(status);
-    return {status, state: getShipState(summary, today), earliestDueDate: summary.earliestDueDate};
-  });
+  return selectResource(useShipStatus(shipId), status => ({
+    status,
+    state: getShipState(summarizeShip(status), today),
+    firstDeadline: listDeadlines(status)[0],
+  }));
 }
