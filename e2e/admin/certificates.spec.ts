@@ -46,7 +46,7 @@ test('a certificate from the catalogue brings its term and the accepted surveys'
   stack,
 }) => {
   await openConsole(page, `/ships/${ship.id}/certificate`);
-  await chooseBySearch(page, 'Start from a usual certificate', 'Certificate of Class');
+  await chooseBySearch(page, 'Start from a standard certificate', 'Certificate of Class');
   await fillFields(page, {Title: 'Certificate of Class (hull)', 'Issue date': '2085-06-15'});
   await expectFields(page, {
     'Expiry date': '2090-06-15',
@@ -68,7 +68,7 @@ test('a typed expiry is not replaced by a proposal', async ({page}) => {
   await openConsole(page, `/ships/${ship.id}/certificate`);
   await fillFields(page, {'Expiry date': '2090-11-30'});
 
-  await chooseBySearch(page, 'Start from a usual certificate', 'Load Line');
+  await chooseBySearch(page, 'Start from a standard certificate', 'Load Line');
 
   await expectFields(page, {'Window closes': '2087-02-28', 'Expiry date': '2090-11-30'});
 });

@@ -51,6 +51,17 @@ test.describe('in a new register', () => {
   });
 });
 
+test('the drafts are searched by port', async ({page, stack, factory}) => {
+  const ship = await factory.createShip();
+  await createDraftVisit(stack, ship);
+  await createDraftVisit(stack, ship, {port: 'Hammerfest'});
+  await openConsole(page, '/drafts');
+
+  await fillFields(page, {'Search ship, ID number or port': 'hammer'});
+
+  await expect(getRow(page, /\d operation/)).toHaveText([/Hammerfest/]);
+});
+
 test('the home finds a ship by its ID number', async ({page, factory}) => {
   const ship = await factory.createShip();
   await openConsole(page);

@@ -4,7 +4,7 @@ import {
   createPageSchema,
   createVisitSchema,
   draftVisitSchema,
-  pageQuerySchema,
+  searchQuerySchema,
   updateChecklistSchema,
   updateOperationSchema,
   updateVisitSchema,
@@ -27,7 +27,7 @@ export function addVisitRoutes(api: Api): void {
     config: {access: STAFF_ONLY},
     schema: {
       summary: 'List unpublished visits, oldest first',
-      querystring: pageQuerySchema,
+      querystring: searchQuerySchema,
       response: {200: createPageSchema(draftVisitSchema)},
     },
     handler: ({query}) => listDraftVisits(api.services.database, query),

@@ -1,8 +1,8 @@
-import type {DraftVisit, Page, PageQuery, UpdateVisitInput} from '@keelmark/core';
+import type {DraftVisit, Page, SearchQuery, UpdateVisitInput} from '@keelmark/core';
 import {sql} from 'kysely';
 
 import type {Database} from '../database/connection';
-import {isAnyOf, matchesFilters} from '../database/expressions';
+import {containsText, isAnyOf, matchesFilters} from '../database/expressions';
 import {fetchPage, type SortOrder} from '../database/pagination';
 import type {StoredRecord} from '../records/entities';
 import {findRecords} from '../records/recordQueries';
@@ -19,13 +19,16 @@ const OLDEST_FIRST: SortOrder = {
   direction: 'asc',
 };
 
-export function listDraftVisits(database: Database, query: PageQuery): Promise<Page<DraftVisit>> {
+export function listDraftVisits(database: Database, query: SearchQuery): Promise<Page<DraftVisit>> {
   const visits = database
     .selectFrom('visit_view as visit')
     .innerJoin('ships', 'ships.id', 'visit.shipId')
     .selectAll('visit')
     .select('ships.name as shipName')
-    .where('publishedAt', 'is', null);
+    .where('publishedAt', 'is', null)
+    .where(eb =>
+      eb.or(['ships.name', 'imoNumber', 'port'].map(column => containsText(column, query.q))),
+    );
   return fetchPage(visits, OLDEST_FIRST, query);
 }
 

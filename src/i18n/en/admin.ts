@@ -42,6 +42,7 @@ export const admin = {
   home: {
     search: 'Search ships, companies, users',
     drafts: 'Drafts waiting',
+    searchDrafts: 'Search ship, ID number or port',
     noDrafts: 'No surveys are waiting to be published.',
     recentChanges: 'Recent changes',
   },
@@ -81,6 +82,8 @@ export const admin = {
     inviteHint: 'They get an e-mail with a one-time code that lasts 7 days.',
     resend: 'Send invitation again',
     invitationSent: 'Invitation sent',
+    noGrants: 'This company has no access to any ship yet.',
+    giveAccess: 'Give access',
     activeHint: 'A deactivated user is signed out at once.',
     scopeWarning: 'Changing the role or company ends the grants made to this user personally.',
   },
@@ -103,8 +106,9 @@ export const admin = {
     },
   },
   certificate: {
-    catalogue: 'Start from a usual certificate',
+    catalogue: 'Start from a standard certificate',
     replacesHint: 'For a renewal, choose the old certificate and the rest is filled in.',
+    earlyExpiry: 'The expiry is before the issue date. Check both before you save.',
     expiryHint: 'Leave empty if it does not expire.',
     windowHint: 'The window for the next endorsement.',
     renew: 'Renew',
@@ -113,7 +117,7 @@ export const admin = {
     moveSurveys: 'Also set the next dates of its surveys',
     creditSurveys: 'Also record as completed in this survey',
     surveysLater:
-      'Once the survey is published, open this certificate again to add its periodical surveys.',
+      'Once the survey is published, open this certificate again to add the periodical surveys that the ship lacks.',
   },
   survey: {
     dueHint: 'The last day on which it may be completed.',
@@ -191,8 +195,6 @@ export const admin = {
     outcome: 'Outcome',
     commandLine: 'Command line',
     empty: 'Nothing is logged here',
-    before: 'Before',
-    after: 'After',
     action: {
       create: 'Added {{entity}}',
       update: 'Changed {{entity}}',

@@ -49,6 +49,16 @@ describe('listSurveyOffers', () => {
     expect(listDueDates(draft, records)).toEqual([['Load Line renewal survey', '2035-06-15']]);
   });
 
+  test('a renewal takes over an unlinked survey that has the standard name', () => {
+    const survey = {name: 'Class Renewal Survey', certificateId: null, cycleKind: null};
+
+    const offers = listSurveyOffers(RENEWAL, buildRecords(survey), TODAY);
+
+    expect(offers.filter(({existing}) => existing)).toMatchObject([
+      {existing: survey, dates: {dueDate: '2035-06-15'}},
+    ]);
+  });
+
   test('proposes the annual window after the last endorsement, even when it has closed', () => {
     const draft = {...CLASS, lastEndorsedDate: '2031-06-01'};
 

@@ -70,11 +70,17 @@ function listCycleSurveys(
           survey => survey.certificateId === id && survey.cycleKind === cycleKind,
         ),
     )
-    .map(cycleKind => ({
-      key: cycleKind,
-      cycleKind,
-      name: i18n.t(`enums.surveyName.${cycleKind}`, {shortName: entry.shortName}),
-    }));
+    .map(cycleKind => {
+      const name = i18n.t(`enums.surveyName.${cycleKind}`, {shortName: entry.shortName});
+      // An imported survey may name no certificate or cycle, so a renewal finds it by its name.
+      const existing = periodicalSurveys.find(
+        survey =>
+          replacesId !== null &&
+          [null, replacesId, id].includes(survey.certificateId) &&
+          survey.name.toLowerCase() === name.toLowerCase(),
+      );
+      return {key: cycleKind, cycleKind, name, existing};
+    });
 }
 
 /** The completion from which the next dates of `survey` count; null at the start of a cycle. */

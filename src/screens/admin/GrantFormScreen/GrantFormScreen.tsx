@@ -14,14 +14,18 @@ import {useRecordForm} from '../forms/useRecordForm';
 const GRANTEE_KINDS = ['company', 'user'] as const;
 type GranteeKind = (typeof GRANTEE_KINDS)[number];
 
-function GrantForm({record, shipId}: RecordFormProps<'grant'> & {shipId: string | undefined}) {
+function GrantForm({
+  record,
+  shipId,
+  companyId,
+}: RecordFormProps<'grant'> & {shipId?: string; companyId?: string}) {
   const {t} = useTranslation();
   const [granteeKind, setGranteeKind] = useState<GranteeKind>(record?.userId ? 'user' : 'company');
   const form = useRecordForm({
     entity: 'grant',
     record,
     schema: createGrantSchema,
-    defaults: {shipId: shipId ?? null, companyId: null, userId: null, expiresOn: null},
+    defaults: {shipId: shipId ?? null, companyId: companyId ?? null, userId: null, expiresOn: null},
     create: '/grants',
   });
 
@@ -63,10 +67,10 @@ function GrantForm({record, shipId}: RecordFormProps<'grant'> & {shipId: string 
 }
 
 export function GrantFormScreen({route}: RouteProps<'GrantForm'>) {
-  const {id, shipId} = route.params ?? {};
+  const {id, shipId, companyId} = route.params ?? {};
   return (
     <RecordLoader id={id} entity="grant">
-      {props => <GrantForm {...props} shipId={shipId} />}
+      {props => <GrantForm {...props} shipId={shipId} companyId={companyId} />}
     </RecordLoader>
   );
 }

@@ -1,4 +1,5 @@
 import {ROLES} from '@keelmark/core';
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/Button/Button';
@@ -10,11 +11,14 @@ import {DirectoryInput, FlagInput} from '../forms/choiceInputs';
 import {BooleanInput, OptionInput, StringInput} from '../forms/inputs';
 import {RecordFormScreen} from '../forms/RecordFormScreen';
 import {RecordLoader, type RecordFormProps} from '../forms/RecordLoader';
+import {describeAction} from '../shared/describeAction';
+import {NoGrantsNotice} from './NoGrantsNotice';
 import {useUserForm} from './useUserForm';
 
 function UserForm({record}: RecordFormProps<'user'>) {
   const {t} = useTranslation();
-  const {form, needsCompany, needsFlag, endsOwnGrants, isEmailChanged, invitation} =
+  const navigation = useNavigation();
+  const {form, companyId, needsCompany, needsFlag, endsOwnGrants, isEmailChanged, invitation} =
     useUserForm(record);
   return (
     // Once a user has signed in, the logs may name them, so they are deactivated, not deleted.
@@ -36,6 +40,18 @@ function UserForm({record}: RecordFormProps<'user'>) {
           known={record && {id: record.companyId, label: record.companyName}}
         />
       )}
+      {needsCompany &&
+        (companyId ? (
+          <NoGrantsNotice companyId={companyId} />
+        ) : (
+          <Button
+            variant="text"
+            isCompact
+            icon="plus"
+            label={describeAction('new', 'company')}
+            onPress={() => navigation.navigate('CompanyForm')}
+          />
+        ))}
       {needsFlag && <FlagInput />}
       {endsOwnGrants && <Notice tone="amber" message={t('admin.users.scopeWarning')} />}
       {record && <BooleanInput name="active" hint={t('admin.users.activeHint')} />}

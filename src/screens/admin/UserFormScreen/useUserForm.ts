@@ -16,6 +16,7 @@ export function useUserForm(record: User | undefined) {
     schema: createUserSchema,
     defaults: {email: null, role: 'owner', companyId: null, flagCode: null, active: true},
     create: '/users',
+    savedMessage: record ? undefined : t('admin.users.invitationSent'),
   });
   const email = useFormValue(form, 'email');
   const role = useFormValue(form, 'role');
@@ -23,6 +24,7 @@ export function useUserForm(record: User | undefined) {
 
   return {
     form,
+    companyId,
     needsCompany: COMPANY_ROLES.some(companyRole => companyRole === role),
     isEmailChanged: email !== record?.email,
     needsFlag: role === 'flag',

@@ -41,6 +41,8 @@ interface RecordFormOptions<Entity extends EditableEntity, Input> {
   onConflict?: (record: EditableRecords[Entity]) => void;
   /** True when there is unsaved input outside the fields, such as a picked file. */
   hasOtherChanges?: boolean;
+  /** Replaces the usual confirmation of a save. */
+  savedMessage?: string;
   /** Navigates after a record is created. The default goes back. */
   onCreated?: (record: EditableRecords[Entity]) => void;
 }
@@ -130,7 +132,7 @@ export function useRecordForm<Entity extends EditableEntity, Input extends Field
     baseRef.current = saved;
     await afterSave?.(saved);
 
-    showToast('success', t('admin.saved'));
+    showToast('success', options.savedMessage ?? t('admin.saved'));
     guard.markSaved();
     if (!record && onCreated) {
       onCreated(saved);
