@@ -38,6 +38,9 @@ export function createPool(databaseUrl: string): pg.Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Probes detect a connection that the network has dropped without a reset.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     options: SESSION_OPTIONS,
     types: typeParsers,
   });

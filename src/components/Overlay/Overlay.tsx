@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -13,8 +14,11 @@ interface OverlayProps {
 
 /** A dimmed modal layer that is open while mounted. */
 export function Overlay({label, onClose, children}: OverlayProps) {
+  // A link or notification can open another screen, which a modal would otherwise cover.
+  const isFocused = useIsFocused();
   return (
     <Modal
+      visible={isFocused}
       transparent
       animationType="fade"
       statusBarTranslucent
