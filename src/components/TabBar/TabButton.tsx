@@ -65,7 +65,6 @@ export function TabButton({label, icon, badgeCount, isActive, onPress, onLayout}
               textAlign="center"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-              maxFontSizeMultiplier={1.1}
             >
               {Math.min(badgeCount, MAX_BADGE_COUNT)}
               {badgeCount > MAX_BADGE_COUNT && '+'}

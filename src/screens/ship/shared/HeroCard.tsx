@@ -23,7 +23,7 @@ interface HeroCardProps {
 export function HeroCard({icon, title, subtitle, badges, dueDate = null, children}: HeroCardProps) {
   const today = useToday();
   return (
-    <Card padding="lg" borderRadius="hero" gap="md">
+    <Card padding="lg" borderRadius="hero" gap="md" testID="hero-card">
       <Row gap="md">
         <IconTile icon={icon} size={52} />
         <Box flex={1}>
