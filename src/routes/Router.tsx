@@ -1,5 +1,6 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {QueryClientProvider} from '@tanstack/react-query';
+import {useMemo} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 
@@ -19,7 +20,10 @@ import {usePendingLink} from './usePendingLink';
 function useNavigationTheme() {
   const {colors, isDark} = useTheme();
   const base = isDark ? DarkTheme : DefaultTheme;
-  return {...base, colors: {...base.colors, background: colors.page, card: colors.card}};
+  return useMemo(
+    () => ({...base, colors: {...base.colors, background: colors.page, card: colors.card}}),
+    [base, colors],
+  );
 }
 
 /** The session gate. */

@@ -1,4 +1,4 @@
-import {useDeferredValue} from 'react';
+import {memo, useDeferredValue} from 'react';
 
 import {useReminderSync} from '@domain/reminders/useCases/useReminderSync';
 import {useHasRole} from '@domain/session/useCases/useProfile';
@@ -42,7 +42,7 @@ function BackgroundSync() {
   return hasRendered && <ReminderSync />;
 }
 
-export function SignedInNavigator() {
+export const SignedInNavigator = memo(function SignedInNavigator() {
   const isStaff = useHasRole(['staff']);
   return (
     <>
@@ -70,4 +70,4 @@ export function SignedInNavigator() {
       </Stack.Navigator>
     </>
   );
-}
+});
