@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {loadEnvFile} from '@keelmark/server';
 import {defineConfig} from '@playwright/test';
 
@@ -12,7 +13,8 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
   fullyParallel: true,
-  workers: 2,
+  // More than three workers' servers could exhaust PostgreSQL's default 100 connections.
+  workers: availableParallelism() > 2 ? 3 : 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
