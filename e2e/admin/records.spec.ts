@@ -221,4 +221,18 @@ test.describe('a document', () => {
     await expect(getViewerContent(page).getByRole('heading')).toHaveText('Findings');
     await expect(getViewerContent(page)).toContainText('<b>Hull</b>');
   });
+
+  test('in Markdown is saved while its preview is shown', async ({page, stack}) => {
+    await openConsole(page, `/ships/${ship.id}/document`);
+    await page.getByRole('radio', {name: 'Text'}).click();
+    await fillFields(page, {Title: 'Previewed report', Text: '# Findings'});
+    await getButton(page, 'Preview').click();
+
+    await getButton(page, 'Save').click();
+
+    await expect(getButton(page, 'Hide preview')).toBeHidden();
+    const {items} = await stack.staff.get(`/ships/${ship.id}/documents`);
+    const {id} = items.find(({title}) => title === 'Previewed report');
+    expect(await stack.staff.get(`/documents/${id}`)).toMatchObject({text: '# Findings'});
+  });
 });
