@@ -31,6 +31,7 @@ test.each([
   ['a draft certificate', {certificates: [buildCertificate({draft: true})]}],
   ['a certificate with no expiry', {certificates: [buildCertificate({expiryDate: null})]}],
   ['a survey with no next date', {periodicalSurveys: [buildSurvey()]}],
+  ['a draft survey', {periodicalSurveys: [buildSurvey({draft: true, dueDate: '2028-01-01'})]}],
   ['a memorandum', {recommendations: [buildRecommendation({kind: 'memorandum'})]}],
   ['a cleared recommendation', {recommendations: [buildRecommendation({status: 'cleared'})]}],
   ['a draft recommendation', {recommendations: [buildRecommendation({draft: true})]}],

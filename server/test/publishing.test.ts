@@ -8,6 +8,7 @@ import {
   createInspectorClient,
   createOperation,
   createShip,
+  createSurvey,
   createVisit,
   getRelativeDate,
   publishVisit,
@@ -55,11 +56,20 @@ async function createScenario() {
   return {records, drafts: await createDraftRecords(records)};
 }
 
+async function createDraftRecordsWithSurvey(records) {
+  const drafts = await createDraftRecords(records);
+  await createSurvey(records.ship, {
+    visitId: drafts.visit.id,
+    certificateId: drafts.certificate.id,
+  });
+  return drafts;
+}
+
 test('a draft visit changes no non-staff response or ETag', async () => {
   const records = await createPublishedRecords({flagCode: 'MT'});
   const readers = await createReaders(records.ship);
   const before = await recordResponses(readers, records);
-  await createDraftRecords(records);
+  await createDraftRecordsWithSurvey(records);
   expect(before.filter(({status}) => status === 200).length).toBeGreaterThan(60);
   expect(await recordResponses(readers, records)).toEqual(before);
 });
@@ -69,7 +79,7 @@ test('unpublishing restores every non-staff response', async () => {
   const readers = await createReaders(records.ship);
   const recordData = async () => omitChangeMarkers(await recordResponses(readers, records));
   const before = await recordData();
-  const {visit} = await createDraftRecords(records);
+  const {visit} = await createDraftRecordsWithSurvey(records);
   await publishVisit(visit);
   expect(await recordData()).not.toEqual(before);
   await unpublishVisit(visit);
@@ -237,6 +247,14 @@ describe('the preview', () => {
       before: {status: 'open', clearedDate: null},
       after: {status: 'cleared', clearedDate: '2022-06-01'},
     });
+  });
+
+  test('lists the deadlines that the ship has after publishing', async () => {
+    const records = await createPublishedRecords();
+    const {visit} = await createDraftRecordsWithSurvey(records);
+    const {deadlines} = await staff.get(`/surveys/${visit.id}/preview`);
+    await publishVisit(visit);
+    expect(await listItems(staff, `/fleet/due?shipId=${records.ship.id}`)).toMatchObject(deadlines);
   });
 
   test('lists the drafts that go live and what they replace', async () => {

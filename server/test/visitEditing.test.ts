@@ -10,6 +10,7 @@ import {
   createSurvey,
   createVisit,
 } from './support/factories';
+import {listItems} from './support/responses';
 import {createPublishedRecords} from './support/scenarios';
 import {setUpBackend, staff} from './support/testBackend';
 
@@ -56,6 +57,7 @@ describe('a published visit', () => {
     ['a new operation', ({visit}) => createOperation(visit)],
     ['a new checklist', ({visit}) => createChecklist(visit)],
     ['a new certificate', ({ship, visit}) => createCertificate(ship, {visitId: visit.id})],
+    ['a new periodical survey', ({ship, visit}) => createSurvey(ship, {visitId: visit.id})],
     ['a new recommendation', ({ship, visit}) => createRecommendation(ship, {visitId: visit.id})],
     ['the deletion of an operation', ({operation}) => staff.delete(`/operations/${operation.id}`)],
     ['deletion', ({visit}) => staff.delete(`/surveys/${visit.id}`)],
@@ -75,4 +77,15 @@ test.each([
   const ship = await createShip();
   const draft = await createCertificate(ship, {visitId: (await createVisit(ship)).id});
   await expect(createReference(ship, draft.id)).rejects.toThrow(/400.*still a draft/);
+});
+
+test("checklists are found by their ship's name, newest first", async () => {
+  const ship = await createShip();
+  const older = await createChecklist(await createVisit(ship, {date: '2021-06-01'}));
+  const newer = await createChecklist(await createVisit(ship, {date: '2022-06-01'}));
+  await createChecklist(await createVisit(await createShip()));
+  expect(await listItems(staff, `/checklists?q=${ship.name}`)).toMatchObject([
+    {id: newer.id, shipName: ship.name, questionCount: 1},
+    {id: older.id},
+  ]);
 });

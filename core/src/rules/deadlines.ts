@@ -97,10 +97,11 @@ export function getDeadlineKey({dueDate, itemId, kind}: Deadline): string {
  */
 export function listDeadlines(records: ShipRecords): Deadline[] {
   const {certificates, periodicalSurveys, continuousItems, recommendations} = records;
+  const publishedSurveys = periodicalSurveys.filter(({draft}) => !draft);
   return [
     ...certificates.filter(isCurrentCertificate).map(describeCertificate),
-    ...periodicalSurveys.map(describeSurvey),
-    ...periodicalSurveys.flatMap(survey => describeContinuousItems(survey, continuousItems)),
+    ...publishedSurveys.map(describeSurvey),
+    ...publishedSurveys.flatMap(survey => describeContinuousItems(survey, continuousItems)),
     ...recommendations.filter(isOpenRecommendation).map(describeRecommendation),
   ]
     .filter((candidate): candidate is Deadline => candidate.dueDate !== null)

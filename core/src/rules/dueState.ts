@@ -12,8 +12,8 @@ export interface DueDates {
   windowEnd?: CalendarDate | null;
 }
 
-/** A due state, or the certificate status that is displayed in its stead. */
-export type DisplayState = DueState | Exclude<CertificateStatus, 'valid'>;
+/** A due state, or the status that is displayed in its stead. */
+export type DisplayState = DueState | Exclude<CertificateStatus, 'valid'> | 'draft';
 
 /** Returns null when `item` has no due date and no open window, so it never reads as `ok`. */
 export function getDueState(item: DueDates, today: CalendarDate): DueState | null {
@@ -35,11 +35,14 @@ export function getWorstState(states: readonly (DueState | null)[]): DueState | 
   return DUE_STATES.find(state => states.includes(state)) ?? null;
 }
 
-/** Returns `certificateStatus` when it is set and not `valid`; otherwise the due state. */
+/** Returns the due state, unless `item` is a draft or its `certificateStatus` is not `valid`. */
 export function getDisplayState(
-  item: DueDates & {certificateStatus?: CertificateStatus | null},
+  item: DueDates & {certificateStatus?: CertificateStatus | null; draft?: boolean},
   today: CalendarDate,
 ): DisplayState | null {
+  if (item.draft) {
+    return 'draft';
+  }
   const status = item.certificateStatus ?? 'valid';
   return status === 'valid' ? getDueState(item, today) : status;
 }

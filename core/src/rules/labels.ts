@@ -11,6 +11,7 @@ export const STATE_LABELS = {
   suspended: 'Suspended',
   withdrawn: 'Withdrawn',
   expired: 'Expired',
+  draft: 'Draft',
   no_expiry: 'No expiry',
   no_due_date: 'No due date',
   no_class: 'No class recorded',

@@ -1,3 +1,4 @@
+import type {Certificate} from '../schemas/certificate';
 import type {PublishWarning, RecordChange} from '../schemas/publishing';
 import type {ShipRecords} from '../schemas/shipStatus';
 import type {Visit} from '../schemas/visit';
@@ -17,6 +18,20 @@ export interface VisitChanges {
 }
 
 type EffectFunction<Target> = (target: Target) => Effect<Target>;
+
+/** Finds the certificate that the visit `visitId` issues to replace `certificateId`. */
+export function findRenewal(
+  {certificates}: ShipRecords,
+  visitId: string,
+  certificateId: string | null,
+): Certificate | undefined {
+  return certificates.find(
+    certificate =>
+      certificateId !== null &&
+      certificate.visitId === visitId &&
+      certificate.replacesId === certificateId,
+  );
+}
 
 /** Applies `effects` to `target` in order and describes the net difference. */
 function planRecordChange<Target extends {id: string}>(
@@ -98,12 +113,8 @@ export function planVisitChanges(
 
   /** A renewal moves the surveys of the replaced certificate to the new one. */
   function listRenewalEffects(certificateId: string | null) {
-    return records.certificates
-      .filter(
-        ({visitId, replacesId}) =>
-          visitId === visit.id && replacesId !== null && replacesId === certificateId,
-      )
-      .map(renewal => () => ({values: {certificateId: renewal.id}}));
+    const renewal = findRenewal(records, visit.id, certificateId);
+    return renewal ? [() => ({values: {certificateId: renewal.id}})] : [];
   }
 
   const plans = [
@@ -141,5 +152,32 @@ export function planVisitChanges(
   return {
     changes: plans.flatMap(plan => plan.changes),
     warnings: plans.flatMap(plan => plan.warnings),
+  };
+}
+
+/** Returns `records` as they will be once the visit `visitId` is published with `changes`. */
+export function applyVisitChanges(
+  visitId: string,
+  records: ShipRecords,
+  changes: readonly RecordChange[],
+): ShipRecords {
+  function publishRecord<Target extends {id: string; visitId?: string | null}>(
+    record: Target,
+  ): Target {
+    return {
+      ...record,
+      ...changes.find(({id}) => id === record.id)?.after,
+      ...(record.visitId === visitId && {draft: false}),
+    };
+  }
+
+  return {
+    certificates: records.certificates.map(certificate => ({
+      ...publishRecord(certificate),
+      replacedById: findRenewal(records, visitId, certificate.id)?.id ?? certificate.replacedById,
+    })),
+    periodicalSurveys: records.periodicalSurveys.map(publishRecord),
+    continuousItems: records.continuousItems.map(publishRecord),
+    recommendations: records.recommendations.map(publishRecord),
   };
 }

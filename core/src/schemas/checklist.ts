@@ -30,6 +30,12 @@ export const checklistSchema = z.object({
 });
 export type Checklist = z.infer<typeof checklistSchema>;
 
+/** A row of the search across every ship's checklists. */
+export const checklistSummarySchema = checklistSchema
+  .pick({id: true, title: true, visitDate: true, visitPort: true})
+  .extend({shipName: z.string(), questionCount: z.int()});
+export type ChecklistSummary = z.infer<typeof checklistSummarySchema>;
+
 const editableItemSchema = z.strictObject({
   question: createTextSchema(1000),
   answer: createEnumSchema(CHECKLIST_ANSWERS),

@@ -36,7 +36,7 @@ export const fleetShipSchema = shipSchema
   });
 export type FleetShip = z.infer<typeof fleetShipSchema>;
 
-const deadlineSchema = z.object({
+export const deadlineSchema = z.object({
   kind: z.enum(DEADLINE_KINDS),
   /** The record's id. For `continuous_items`, the id of the items' periodical survey. */
   itemId: z.guid(),

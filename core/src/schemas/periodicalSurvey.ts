@@ -25,6 +25,10 @@ export const periodicalSurveySchema = z.object({
   cycleKind: z.enum(CYCLE_KINDS).nullable(),
   /** The certificate from whose expiry the next dates are proposed. */
   certificateId: z.guid().nullable(),
+  // A status stored by an earlier release, on the server or on a device, lacks the next two fields.
+  visitId: z.guid().nullish(),
+  /** True while the visit `visitId` is unpublished. Only staff receive drafts. */
+  draft: z.boolean().optional(),
 });
 export type PeriodicalSurvey = z.infer<typeof periodicalSurveySchema>;
 
@@ -40,7 +44,7 @@ const editableSurveySchema = z.strictObject({
 });
 
 export const createPeriodicalSurveySchema = editableSurveySchema
-  .extend(createFields)
+  .extend({...createFields, visitId: idSchema.nullish()})
   .superRefine(toRefinement(validateSurveyDates));
 export type CreatePeriodicalSurveyInput = z.output<typeof createPeriodicalSurveySchema>;
 

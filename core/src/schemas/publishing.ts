@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {createTextSchema} from './fields';
+import {deadlineSchema} from './fleet';
 import {visitSchema} from './visit';
 
 const changedFieldsSchema = z.record(z.string(), z.string().nullable());
@@ -23,7 +24,7 @@ export type PublishWarning = z.infer<typeof publishWarningSchema>;
 
 /** A draft that becomes visible when its visit is published. */
 const releasedDraftSchema = z.object({
-  entity: z.enum(['certificate', 'recommendation', 'checklist', 'document']),
+  entity: z.enum(['certificate', 'periodical_survey', 'recommendation', 'checklist', 'document']),
   id: z.guid(),
   version: z.int(),
   label: z.string(),
@@ -37,8 +38,10 @@ export const publishPreviewSchema = z.object({
   changes: z.array(recordChangeSchema),
   warnings: z.array(publishWarningSchema),
   releasedDrafts: z.array(releasedDraftSchema),
-  /** Hash of the other fields. */
+  /** Hash of the fields above. */
   fingerprint: z.string(),
+  /** All of the ship's deadlines once the visit is published. */
+  deadlines: z.array(deadlineSchema),
 });
 export type PublishPreview = z.infer<typeof publishPreviewSchema>;
 

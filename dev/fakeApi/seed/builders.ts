@@ -99,6 +99,8 @@ export function buildPeriodicalSurvey(
     continuous: false,
     cycleKind: null,
     certificateId: null,
+    visitId: null,
+    draft: false,
     ...values,
   };
 }

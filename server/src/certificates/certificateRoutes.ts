@@ -7,8 +7,11 @@ import {
   addGetRoute,
   addUpdateRoute,
 } from '../records/recordRoutes';
-import {assertNotInPublishedVisit} from '../visits/draftRules';
-import {createCertificate, updateCertificate} from './certificateService';
+import {
+  createCertificate,
+  prepareCertificateDeletion,
+  updateCertificate,
+} from './certificateService';
 
 export function addCertificateRoutes(api: Api): void {
   const route = {entity: 'certificate', access: STAFF_ONLY} as const;
@@ -22,8 +25,5 @@ export function addCertificateRoutes(api: Api): void {
     create: createCertificate,
   });
   addUpdateRoute(api, {...route, body: updateCertificateSchema, update: updateCertificate});
-  addDeleteRoute(api, {
-    ...route,
-    prepare: (_, certificate) => assertNotInPublishedVisit(certificate),
-  });
+  addDeleteRoute(api, {...route, prepare: prepareCertificateDeletion});
 }

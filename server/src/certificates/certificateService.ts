@@ -101,3 +101,18 @@ export async function updateCertificate(
   }
   return updated;
 }
+
+/** The surveys and copies of a draft certificate are drafts too, and are deleted with it. */
+export async function prepareCertificateDeletion(
+  writer: RecordWriter,
+  certificate: StoredCertificate,
+): Promise<void> {
+  assertNotInPublishedVisit(certificate);
+  if (!certificate.draft) {
+    return;
+  }
+  const isLinked = matchesFilters({shipId: certificate.shipId, certificateId: certificate.id});
+  for (const entity of ['periodical_survey', 'document'] as const) {
+    await writer.deleteRecords(entity, await findRecords(writer.transaction, entity, isLinked));
+  }
+}

@@ -6,6 +6,7 @@ import {registerMigration} from './migrations/0002-register';
 import {logsMigration} from './migrations/0003-logs';
 import {readModelMigration} from './migrations/0004-readModel';
 import {recordViewsMigration} from './migrations/0005-recordViews';
+import {draftSurveysMigration} from './migrations/0006-draftSurveys';
 
 function createMigration(statements: string): Migration {
   return {
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '0003-logs': createMigration(logsMigration),
   '0004-readModel': createMigration(readModelMigration),
   '0005-recordViews': createMigration(recordViewsMigration),
+  '0006-draftSurveys': createMigration(draftSurveysMigration),
 };
 
 /** Applies pending migrations in one transaction. Concurrent callers wait on a database lock. */

@@ -8,19 +8,19 @@ import {
 import {assertNoFieldErrors} from '../http/apiError';
 import type {StoredRecord} from '../records/entities';
 import type {RecordWriter} from '../records/recordWriter';
-import {assertVisibleTarget} from '../visits/draftRules';
+import {assertNotInPublishedVisit, assertVisibleTarget} from '../visits/draftRules';
 
 type StoredSurvey = StoredRecord<'periodical_survey'>;
 
-function assertPublishedCertificate(
+function assertVisibleCertificate(
   {transaction}: RecordWriter,
-  targetId: string | null | undefined,
+  {certificateId, draft, visitId = null}: StoredSurvey,
 ): Promise<void> {
   return assertVisibleTarget(transaction, {
     field: 'certificateId',
     entity: 'certificate',
-    targetId,
-    draftVisitId: null,
+    targetId: certificateId,
+    draftVisitId: draft ? visitId : null,
   });
 }
 
@@ -29,8 +29,10 @@ export async function createPeriodicalSurvey(
   ship: StoredRecord<'ship'>,
   input: CreatePeriodicalSurveyInput,
 ) {
-  await assertPublishedCertificate(writer, input.certificateId);
-  return writer.insertRecord('periodical_survey', {...input, shipId: ship.id});
+  const survey = await writer.insertRecord('periodical_survey', {...input, shipId: ship.id});
+  assertNotInPublishedVisit(survey);
+  await assertVisibleCertificate(writer, survey);
+  return survey;
 }
 
 export async function updatePeriodicalSurvey(
@@ -39,8 +41,9 @@ export async function updatePeriodicalSurvey(
   input: UpdatePeriodicalSurveyInput,
 ) {
   assertNoFieldErrors(validateSurveyDates({...survey, ...input}));
-  await assertPublishedCertificate(writer, input.certificateId);
-  return writer.updateRecord('periodical_survey', survey, input);
+  const updated = await writer.updateRecord('periodical_survey', survey, input);
+  await assertVisibleCertificate(writer, updated);
+  return updated;
 }
 
 /** A survey becomes continuous with its first item. */
@@ -49,6 +52,12 @@ export async function createContinuousItem(
   survey: StoredSurvey,
   input: CreateContinuousItemInput,
 ) {
+  await assertVisibleTarget(writer.transaction, {
+    field: 'surveyId',
+    entity: 'periodical_survey',
+    targetId: survey.id,
+    draftVisitId: null,
+  });
   await writer.updateRecord('periodical_survey', survey, {continuous: true});
   return writer.insertRecord('continuous_item', {
     ...input,

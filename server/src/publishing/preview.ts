@@ -1,5 +1,7 @@
 import {hash} from 'node:crypto';
 import {
+  applyVisitChanges,
+  listDeadlines,
   planVisitChanges,
   visitSchema,
   type PublishPreview,
@@ -74,6 +76,7 @@ function listReleasedDrafts(
       );
   return [
     ...describeDrafts('certificate', content.certificates),
+    ...describeDrafts('periodical_survey', content.periodicalSurveys),
     ...describeDrafts('recommendation', content.recommendations),
     ...describeDrafts('checklist', content.checklists),
     ...describeDrafts('document', content.documents),
@@ -101,5 +104,12 @@ export async function buildPreview(
       await loadReplacedTitles(database, content, status),
     ),
   };
-  return {...preview, fingerprint: hash('sha256', JSON.stringify(preview))};
+  const publishedRecords = visit.published
+    ? status
+    : applyVisitChanges(visit.id, status, plan.changes);
+  return {
+    ...preview,
+    fingerprint: hash('sha256', JSON.stringify(preview)),
+    deadlines: listDeadlines(publishedRecords),
+  };
 }

@@ -105,10 +105,21 @@ async function findLinkedSurvey(
     'periodical_survey',
     sql`"shipId" = ${visit.shipId} and ${isAnyOf('certificateId', certificateIds)}`,
   );
-  const linked = surveys.find(({id}) => !movedIds.includes(id));
+  const linked = surveys.find(({id, visitId}) => visitId !== visit.id && !movedIds.includes(id));
   return (
     linked &&
     `"${linked.name}" was later linked to a certificate from this survey. Remove that link first`
+  );
+}
+
+async function findAddedItem(
+  database: Database,
+  surveyIds: readonly string[],
+): Promise<string | undefined> {
+  const [item] = await findRecords(database, 'continuous_item', isAnyOf('surveyId', surveyIds));
+  return (
+    item &&
+    `"${item.label}" was later added to a periodical survey from this survey. Delete that item first`
   );
 }
 
@@ -117,19 +128,25 @@ export async function findUnpublishBlocker(
   database: Database,
   visit: StoredVisit,
 ): Promise<string | undefined> {
-  const {certificates, recommendations} = await loadVisitContent(database, visit);
+  const {certificates, periodicalSurveys, recommendations} = await loadVisitContent(
+    database,
+    visit,
+  );
   const certificateIds = certificates.map(({id}) => id);
+  const surveyIds = periodicalSurveys.map(({id}) => id);
   const replaced = certificates.find(
     ({replacedById}) => replacedById !== null && !certificateIds.includes(replacedById),
   );
 
   let blocker = await findDependentVisit(database, visit, [
     ...certificateIds,
+    ...surveyIds,
     ...recommendations.map(({id}) => id),
   ]);
   blocker ??=
     replaced && `"${replaced.title}" from this survey has since been replaced. Undo that first`;
   blocker ??= await findLinkedSurvey(database, visit, certificateIds);
+  blocker ??= await findAddedItem(database, surveyIds);
   for (const change of visit.appliedChanges) {
     blocker ??= await findLaterEdit(database, change);
   }

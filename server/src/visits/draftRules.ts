@@ -15,8 +15,8 @@ export function assertDraft(record: {draft: boolean}): void {
 }
 
 /** For a record that staff either entered directly or issued through a visit. */
-export function assertNotInPublishedVisit(record: {draft: boolean; visitId: string | null}): void {
-  if (record.visitId !== null) {
+export function assertNotInPublishedVisit(record: {draft: boolean; visitId?: string | null}): void {
+  if (record.visitId) {
     assertDraft(record);
   }
 }
@@ -34,7 +34,7 @@ export function assertOnlyWordingChanges(
 
 interface Reference {
   field: string;
-  entity: 'certificate' | 'recommendation';
+  entity: 'certificate' | 'periodical_survey' | 'recommendation';
   targetId: string | null | undefined;
   /** The visit with which the referring record goes live; null when it is live already. */
   draftVisitId: string | null;

@@ -12,12 +12,18 @@ import type {RecordWriter} from '../records/recordWriter';
 import {assertDraft, assertOnlyWordingChanges, assertVisibleTarget} from './draftRules';
 import type {StoredVisit} from './visitService';
 
+/** The targets that can be drafts. */
+const TARGET_FIELDS = [
+  {field: 'certificateId', entity: 'certificate'},
+  {field: 'surveyId', entity: 'periodical_survey'},
+  {field: 'recommendationId', entity: 'recommendation'},
+] as const;
+
 export async function assertVisibleOperationTargets(
   database: Database,
   operation: Operation,
 ): Promise<void> {
-  for (const entity of ['certificate', 'recommendation'] as const) {
-    const field = `${entity}Id` as const;
+  for (const {field, entity} of TARGET_FIELDS) {
     await assertVisibleTarget(database, {
       field,
       entity,

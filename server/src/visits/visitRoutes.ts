@@ -1,4 +1,5 @@
 import {
+  checklistSummarySchema,
   createChecklistSchema,
   createOperationSchema,
   createPageSchema,
@@ -17,7 +18,7 @@ import {
   addGetRoute,
   addUpdateRoute,
 } from '../records/recordRoutes';
-import {createChecklist, updateChecklist} from './checklistService';
+import {createChecklist, searchChecklists, updateChecklist} from './checklistService';
 import {assertDraft} from './draftRules';
 import {createOperation, updateOperation} from './operationService';
 import {deleteVisitContent, listDraftVisits, updateVisit} from './visitService';
@@ -56,6 +57,16 @@ export function addVisitRoutes(api: Api): void {
   });
   addUpdateRoute(api, {...operationRoute, body: updateOperationSchema, update: updateOperation});
   addDeleteRoute(api, {...operationRoute, prepare: (_, operation) => assertDraft(operation)});
+
+  api.get('/checklists', {
+    config: {access: STAFF_ONLY},
+    schema: {
+      summary: 'Search the checklists of every ship, newest first',
+      querystring: searchQuerySchema,
+      response: {200: createPageSchema(checklistSummarySchema)},
+    },
+    handler: ({query}) => searchChecklists(api.services.database, query),
+  });
 
   const checklistRoute = {entity: 'checklist', access: STAFF_ONLY} as const;
   addGetRoute(api, checklistRoute);

@@ -48,6 +48,7 @@ export async function loadVisitContent(database: Database, {id: visitId, shipId}
       'document',
       sql`${isInVisit} or (${isCopy} and not ${isInDraftVisit})`,
     ),
+    periodicalSurveys: await findRecords(database, 'periodical_survey', isInVisit),
     recommendations: await findRecords(database, 'recommendation', isInVisit),
     checklists: await findRecords(database, 'checklist', isInVisit),
     operations: await findRecords(database, 'operation', isInVisit),
@@ -66,5 +67,6 @@ export async function deleteVisitContent(writer: RecordWriter, visit: StoredVisi
   await writer.deleteRecords('checklist', content.checklists);
   await writer.deleteRecords('document', content.documents);
   await writer.deleteRecords('recommendation', content.recommendations);
+  await writer.deleteRecords('periodical_survey', content.periodicalSurveys);
   await writer.deleteRecords('certificate', content.certificates);
 }

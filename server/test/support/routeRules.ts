@@ -78,6 +78,7 @@ const ROUTE_RULES = {
   'POST /surveys/:id/publish': [STAFF, 'visit'],
   'POST /surveys/:id/unpublish': [STAFF, 'visit'],
   'GET,PATCH,DELETE /operations/:id': [STAFF, 'operation'],
+  'GET /checklists': [STAFF],
   'GET,PATCH,DELETE /checklists/:id': [STAFF, 'checklist'],
   'POST /imports': [STAFF],
   'POST /imports/columns': [STAFF],
