@@ -37,7 +37,7 @@ export interface SectionBodies {
   attachments: Page<Attachment>;
 }
 
-const SECTION_SCHEMAS: {[Section in ShipSection]: z.ZodType<SectionBodies[Section]>} = {
+export const SECTION_SCHEMAS: {[Section in ShipSection]: z.ZodType<SectionBodies[Section]>} = {
   status: shipStatusSchema,
   surveys: createPageSchema(visitSchema),
   checklists: createPageSchema(checklistSchema),
