@@ -28,6 +28,11 @@ describe('downloadFile', () => {
     expect((await transfers.downloadFile({...createRequest(), targetPath})).etag).toBe('"tag"');
   });
 
+  it('resolves when iOS reports no headers', async () => {
+    handleRequest.mockReturnValue({status: 200, body: 'body', headers: undefined});
+    expect(await transfers.downloadFile({...createRequest(), targetPath})).toEqual({status: 200});
+  });
+
   it('requests an uncompressed body with the given headers', async () => {
     handleRequest.mockReturnValue({status: 200, body: ''});
     await transfers.downloadFile({...createRequest(), targetPath});

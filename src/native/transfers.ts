@@ -48,10 +48,11 @@ export const transfers: FileTransfers = {
         .fetch('GET', url, {...headers, 'Accept-Encoding': 'identity'})
         .progress(receivedBytes => onProgress(receivedBytes)),
     );
-    const info = response.info() as {status: number; headers: Record<string, string>};
+    // iOS sends the headers in an event, and reports only the status when that event is late.
+    const info = response.info() as {status: number; headers?: Record<string, string>};
     // Header names keep the case in which the platform reports them.
     const [, etag] =
-      Object.entries(info.headers).find(([name]) => name.toLowerCase() === 'etag') ?? [];
+      Object.entries(info.headers ?? {}).find(([name]) => name.toLowerCase() === 'etag') ?? [];
     return {status: info.status, etag};
   },
 

@@ -13,7 +13,7 @@ interface Part {
   filename?: string;
 }
 
-type Reply = {status: number; body: string} | 'network_error' | 'stall';
+type Reply = {status: number; body: string; headers?: object} | 'network_error' | 'stall';
 
 const FILE_PREFIX = 'ReactNativeBlobUtil-file://';
 export const CONTAINER_PATH = fs.mkdtempSync(`${tmpdir()}/keelmark-container-`);
@@ -75,7 +75,7 @@ function createTask(reply: Reply, targetPath?: string) {
         }
         reportProgress?.(reply.body.length, reply.body.length);
         resolve({
-          info: () => ({status: reply.status, headers: reply.headers ?? {}}),
+          info: () => ({status: reply.status, headers: reply.headers}),
           text: () => reply.body,
         });
       }
