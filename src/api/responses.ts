@@ -1,4 +1,4 @@
-import {errorBodySchema} from '@keelmark/core';
+import {errorBodySchema, type ErrorBody} from '@keelmark/core';
 import type {z} from 'zod';
 
 import {RequestError} from './requestError';
@@ -20,17 +20,18 @@ function parseJson(response: RawResponse): unknown {
   }
 }
 
-/** Throws the `RequestError` that a failed response stands for. */
-export function throwResponseError(response: RawResponse): never {
+/** Throws an `offline` error when the failed `response` is not from the API. */
+export function parseErrorBody(response: RawResponse): ErrorBody {
   const {data: error} = errorBodySchema.safeParse(parseJson(response));
   if (!error) {
     throw createForeignResponseError(response);
   }
-  throw new RequestError(
-    response.status >= 500 ? 'offline' : error.code,
-    error.message,
-    error.fields,
-  );
+  return error;
+}
+
+function throwResponseError(response: RawResponse): never {
+  const {code, message, fields} = parseErrorBody(response);
+  throw new RequestError(response.status >= 500 ? 'offline' : code, message, fields);
 }
 
 export function parseResponse<Body>(response: RawResponse, schema: z.ZodType<Body>): Body {

@@ -2,7 +2,7 @@ import type {z} from 'zod';
 
 import {REQUEST_TIMEOUT_MS} from '@api/apiClient';
 import {RequestError} from '@api/requestError';
-import {parseResponse, throwResponseError} from '@api/responses';
+import {parseErrorBody, parseResponse} from '@api/responses';
 
 import type {Account} from './account';
 import type {FileSystem, TransferRequest} from './device/files';
@@ -90,10 +90,10 @@ export async function downloadFile(
       );
       if (status !== 200) {
         const hasBody = Boolean(await device.files.getFileSize(temporaryPath));
-        throwResponseError({
-          status,
-          body: hasBody ? await device.files.readText(temporaryPath) : '',
-        });
+        const body = hasBody ? await device.files.readText(temporaryPath) : '';
+        // The API's own 5xx is not `offline` here, because it can concern this file alone.
+        const {code, message, fields} = parseErrorBody({status, body});
+        throw new RequestError(code, message, fields);
       }
       if (!(await isIntact(temporaryPath, etag))) {
         throw new RequestError(
