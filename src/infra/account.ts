@@ -13,7 +13,7 @@ import type {OfflineIndex} from './offlineIndex';
 export interface Account {
   /** Names the account's storage keys and directories. */
   storageId: string;
-  /** Aborted when the session ends. */
+  /** Aborted when the account is closed. */
   signal: AbortSignal;
   device: Device;
   api: ApiClient;
@@ -26,6 +26,8 @@ export interface Account {
   temporaryDirectory: string;
   /** Serializes changes to notifications, across accounts too. */
   notificationQueue: TaskQueue;
+  /** Cancels requests and transfers, and drops the data in memory. Stored data stays. */
+  close(): void;
 }
 
 export const [AccountContext, useAccount] = createRequiredContext<Account>('AccountContext');

@@ -14,6 +14,7 @@ import {
 } from '../../test/support/testContext';
 import {openCopy} from '../files/offlineCopies';
 import {createFleetQuery} from '../fleet/fleetApi';
+import {SessionService} from './sessionService';
 
 let account;
 let sessionService;
@@ -97,4 +98,18 @@ describe('after sign-out', () => {
     expect(device.fileContents.size).toBe(0);
     expect(device.storage.listKeys()).toEqual([]);
   });
+});
+
+// Android mounts the app again, in the same JavaScript runtime, when it recreates the activity.
+test('a late refresh from before a remount does not undo a later sign-out', async () => {
+  api.switches.expireAccessTokens();
+  const response = delayNextResponse('/auth/refresh');
+  const outcome = Promise.allSettled([fetchProfile()]);
+  await response.arrival;
+
+  new SessionService(device, api.url).signOut();
+  await response.deliver();
+  await outcome;
+
+  expect(device.storage.listKeys()).toEqual([]);
 });

@@ -42,7 +42,6 @@ export class SessionService {
   private readonly anonymousApi: ApiClient;
   private readonly notificationQueue = new TaskQueue();
   private session: StoredSession | null;
-  private accountLifetime = new AbortController();
 
   /** Restores the stored session without the network. */
   constructor(
@@ -135,9 +134,8 @@ export class SessionService {
 
   /** Closes the open account, if any, and opens that of the stored session, if it has tokens. */
   private reopenAccount(): void {
-    this.accountLifetime.abort();
-    this.accountLifetime = new AbortController();
-    useSessionStore.getState().account?.queryClient.clear();
+    // The store can hold an earlier service's account: Android remounts the app with its activity.
+    useSessionStore.getState().account?.close();
 
     const {session} = this;
     const account = session?.tokens ? this.createAccount(session.storageId, session.tokens) : null;
@@ -149,7 +147,9 @@ export class SessionService {
 
   private createAccount(storageId: string, tokens: Tokens): Account {
     const {device, notificationQueue} = this;
-    const {signal} = this.accountLifetime;
+    const controller = new AbortController();
+    const {signal} = controller;
+    const queryClient = createQueryClient();
     const storage = new AccountStorage(device.storage, storageId, signal);
     return {
       ...createAccountDirectories(device, storageId),
@@ -158,7 +158,7 @@ export class SessionService {
       device,
       storage,
       notificationQueue,
-      queryClient: createQueryClient(),
+      queryClient,
       offlineIndex: openOfflineIndex(storage),
       api: new ApiClient(this.apiUrl, {
         tokens,
@@ -166,6 +166,10 @@ export class SessionService {
         onSessionRefreshed: session => this.acceptSession(session),
         onSessionExpired: () => this.expireSession(),
       }),
+      close() {
+        controller.abort();
+        queryClient.clear();
+      },
     };
   }
 }
