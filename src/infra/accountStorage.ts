@@ -8,6 +8,21 @@ function listKeysUnder(storage: KeyValueStorage, prefix: string): string[] {
   return storage.listKeys().filter(key => key.startsWith(`${prefix}/`));
 }
 
+/** The caller knows the type that it wrote under `key`. */
+export function readJson(storage: KeyValueStorage, key: string): unknown {
+  const json = storage.getString(key);
+  return json === undefined ? undefined : JSON.parse(json);
+}
+
+/** Logs a failure, such as a full disk, so that the caller carries on with `value` in memory. */
+export function writeJson(storage: KeyValueStorage, key: string, value: unknown): void {
+  try {
+    storage.setString(key, JSON.stringify(value));
+  } catch (error) {
+    console.warn(`Failed to store an entry: key=${key}`, error);
+  }
+}
+
 /** Removes the entries of every account. */
 export function clearAccountStorage(storage: KeyValueStorage): void {
   listKeysUnder(storage, ROOT_SEGMENT).forEach(key => storage.removeKey(key));
@@ -21,16 +36,14 @@ export class AccountStorage {
     private readonly signal: AbortSignal,
   ) {}
 
-  /** The caller knows the type that it wrote under `key`. */
   read(key: Key): unknown {
-    const json = this.storage.getString(this.toStorageKey(key));
-    return json === undefined ? undefined : JSON.parse(json);
+    return readJson(this.storage, this.toStorageKey(key));
   }
 
   /** Does nothing once the account is closed, so a late response cannot outlive a sign-out. */
   write(key: Key, value: unknown): void {
     if (!this.signal.aborted) {
-      this.storage.setString(this.toStorageKey(key), JSON.stringify(value));
+      writeJson(this.storage, this.toStorageKey(key), value);
     }
   }
 

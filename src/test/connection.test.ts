@@ -67,6 +67,18 @@ describe('with nothing cached', () => {
     await expectText('Albatross');
   });
 
+  test('a full disk does not keep fetched records off the screen', async () => {
+    jest.spyOn(console, 'warn').mockImplementation();
+    jest.spyOn(device.storage, 'setString').mockImplementation(() => {
+      throw new Error('No space left on device');
+    });
+    api.switches.expireAccessTokens();
+
+    launchApp(SHIP_PATH);
+
+    await expectText('Storvik Verft');
+  });
+
   test('the first page of the due dates is called incomplete, not changed', async () => {
     api.tables.certificates = Array.from({length: 150}, () =>
       buildCertificate({shipId: SEED_IDS.curlew, title: 'Permit', expiryDate: getRelativeDate(90)}),

@@ -9,7 +9,7 @@ import {
 
 import {ApiClient, type Tokens} from '@api/apiClient';
 import type {Account} from '@infra/account';
-import {AccountStorage, clearAccountStorage} from '@infra/accountStorage';
+import {AccountStorage, clearAccountStorage, readJson, writeJson} from '@infra/accountStorage';
 import {runInBackground} from '@infra/backgroundTask';
 import type {Device} from '@infra/device/device';
 import {openOfflineIndex} from '@infra/offlineIndex';
@@ -49,8 +49,7 @@ export class SessionService {
     private readonly apiUrl: string,
   ) {
     this.anonymousApi = new ApiClient(apiUrl);
-    const json = device.storage.getString(SESSION_KEY);
-    this.session = json === undefined ? null : (JSON.parse(json) as StoredSession);
+    this.session = (readJson(device.storage, SESSION_KEY) as StoredSession | undefined) ?? null;
     if (!this.session) {
       // Completes a sign-out that the system interrupted.
       this.wipeAccountData();
@@ -119,7 +118,7 @@ export class SessionService {
 
   private storeSession(session: StoredSession): void {
     this.session = session;
-    this.device.storage.setString(SESSION_KEY, JSON.stringify(session));
+    writeJson(this.device.storage, SESSION_KEY, session);
   }
 
   /** `reopenAccount` must follow, which removes the files. */

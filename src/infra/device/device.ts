@@ -6,6 +6,7 @@ import type {DeviceViews} from './views';
 /** Synchronous key-value storage, encrypted at rest. */
 export interface KeyValueStorage {
   getString(key: string): string | undefined;
+  /** Throws when the value cannot be written, such as on a full disk. */
   setString(key: string, value: string): void;
   removeKey(key: string): void;
   listKeys(): string[];
