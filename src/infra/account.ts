@@ -13,6 +13,8 @@ import type {OfflineIndex} from './offlineIndex';
 export interface Account {
   /** Names the account's storage keys and directories. */
   storageId: string;
+  /** Differs at each launch and sign-in. */
+  instanceId: string;
   /** Aborted when the account is closed. */
   signal: AbortSignal;
   device: Device;

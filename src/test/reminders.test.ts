@@ -5,7 +5,12 @@ import {useSessionStore} from '@store/sessionStore';
 
 import {buildCertificate} from '../../dev/fakeApi/seed/builders';
 import {SEED_IDS} from '../../dev/fakeApi/seed/seedConstants';
-import {launchSignedIn, pressControl, waitUntilSynchronized} from './support/appDriver';
+import {
+  launchSignedIn,
+  pressControl,
+  relaunchApp,
+  waitUntilSynchronized,
+} from './support/appDriver';
 import {api, device, findOwner, setUpTestContext} from './support/testContext';
 
 const TODAY = '2031-06-01';
@@ -91,4 +96,13 @@ test('a delivered reminder is not scheduled again in a time zone where its hour 
 
   expect(listScheduledTimes()).toEqual([]);
   expect(device.notifications.displayNotification).not.toHaveBeenCalled();
+});
+
+test('a launch schedules the pending reminders again, since a force stop drops their alarms', async () => {
+  await launchWithDeadlines([31]);
+  await reloadFleet();
+
+  relaunchApp();
+
+  await waitFor(() => expect(device.notifications.scheduleNotification).toHaveBeenCalledTimes(2));
 });

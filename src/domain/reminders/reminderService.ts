@@ -31,7 +31,7 @@ function listNotifiedKeys({notifiedKeys, scheduled}: ReminderState, now: Date): 
 
 /** Changes only what differs, because Android limits how many alarms an app may create. */
 async function updateSchedule(
-  {device: {notifications}}: Account,
+  {device: {notifications}, instanceId}: Account,
   reminders: readonly PlannedReminder[],
   pending: {ids: string[]; entries: ReminderState['scheduled']},
   hasDueTable: boolean,
@@ -44,7 +44,9 @@ async function updateSchedule(
   const scheduled: ReminderState['scheduled'] = {};
   for (const {id, timestamp, deadlines} of reminders) {
     const notification = composeReminder(id, deadlines, hasDueTable);
-    const content = JSON.stringify({...notification, timestamp});
+    // A force stop drops Android's alarms while their ids stay pending, so `instanceId` makes each
+    // launch replace them once.
+    const content = JSON.stringify({...notification, timestamp, instanceId});
     if (!pending.ids.includes(id) || pending.entries[id]?.content !== content) {
       await notifications.scheduleNotification(notification, timestamp);
     }

@@ -1,5 +1,4 @@
 import type {Account} from '@infra/account';
-import type {Device} from '@infra/device/device';
 import type {FileSystem} from '@infra/device/files';
 
 function getRootDirectories({dataDirectory, cacheDirectory}: FileSystem) {
@@ -7,13 +6,14 @@ function getRootDirectories({dataDirectory, cacheDirectory}: FileSystem) {
 }
 
 export function createAccountDirectories(
-  device: Device,
+  files: FileSystem,
   storageId: string,
+  instanceId: string,
 ): Pick<Account, 'filesDirectory' | 'temporaryDirectory'> {
-  const {filesRoot, temporaryRoot} = getRootDirectories(device.files);
+  const {filesRoot, temporaryRoot} = getRootDirectories(files);
   return {
     filesDirectory: `${filesRoot}/${storageId}`,
-    temporaryDirectory: `${temporaryRoot}/${device.generateUuid()}`,
+    temporaryDirectory: `${temporaryRoot}/${instanceId}`,
   };
 }
 

@@ -146,13 +146,15 @@ export class SessionService {
 
   private createAccount(storageId: string, tokens: Tokens): Account {
     const {device, notificationQueue} = this;
+    const instanceId = device.generateUuid();
     const controller = new AbortController();
     const {signal} = controller;
     const queryClient = createQueryClient();
     const storage = new AccountStorage(device.storage, storageId, signal);
     return {
-      ...createAccountDirectories(device, storageId),
+      ...createAccountDirectories(device.files, storageId, instanceId),
       storageId,
+      instanceId,
       signal,
       device,
       storage,
