@@ -17,6 +17,8 @@ export interface CacheEntry<Content> {
   fetchedAt: number;
   /** The revision of the ship or fleet that `content` reflects, when it is known. */
   revision: string | null;
+  /** For a ship's status, the revision in the ship's fleet row when the request started. */
+  fleetRowRevision?: string | null;
 }
 
 type CachedPage<Item> = TaggedBody<Page<Item>> & {path: string};

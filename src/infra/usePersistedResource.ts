@@ -30,12 +30,12 @@ export function usePersistedResource<Content>(
   const isOutdated = isComparable && entry?.revision !== expectedRevision;
   const entryTime = entry?.fetchedAt;
   const knownTime = knownRevision?.fetchedAt ?? 0;
-  const entryRevision = entry?.revision;
+  // `refetch` can join a request from before the change, so each new entry is checked again.
   useEffect(() => {
     if (isOutdated) {
       void refetch({cancelRefetch: false});
     }
-  }, [isOutdated, entryRevision, knownTime, refetch]);
+  }, [isOutdated, entryTime, knownTime, refetch]);
 
   // An unchanged revision confirms the entry as well as fetching it again would.
   const confirmedAt = isComparable && !isOutdated ? knownTime : 0;

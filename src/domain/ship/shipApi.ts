@@ -22,12 +22,12 @@ import type {Account} from '@infra/account';
 import {runInBackground} from '@infra/backgroundTask';
 import {queryKeys, type ShipSection} from '@infra/queryKeys';
 import {createPersistedQuery, listItems, readEntry} from '@infra/resourceCache';
-import type {KnownRevision} from '@infra/usePersistedResource';
 
 import {removeWithdrawnCopies} from '../files/offlineCopies';
 import {removeUnlistedThumbnails} from '../files/thumbnails';
 import {readFleetEntry} from '../fleet/fleetApi';
 import {removeShipData} from './shipRemoval';
+import {pickLatestRevision, readFleetRowRevision, refetchFleetIfBehind} from './shipRevision';
 
 export interface SectionBodies {
   status: ShipStatus;
@@ -56,31 +56,13 @@ export function readSectionEntry<Section extends ShipSection>(
   );
 }
 
-/** Picks the later of what the ship's fleet row and its status say. */
-export function pickLatestRevision(
-  fleetRow: KnownRevision,
-  status: KnownRevision | undefined,
-): KnownRevision {
-  const isStatusLater =
-    status && (fleetRow.revision === null || status.fetchedAt >= fleetRow.fetchedAt);
-  return isStatusLater ? status : fleetRow;
-}
-
-function readKnownRevision(account: Account, shipId: string): string | null {
-  const fleet = readFleetEntry(account);
-  const row = listItems(fleet?.content ?? []).find(({id}) => id === shipId);
-  const fleetRow = {revision: row?.revision ?? null, fetchedAt: fleet?.fetchedAt ?? 0};
-  return pickLatestRevision(fleetRow, readSectionEntry(account, shipId, 'status')).revision;
-}
-
 /** Removes the files whose records have left the list `section`. */
 function reconcileFiles(
   account: Account,
   shipId: string,
   section: ShipSection,
-  body: SectionBodies[ShipSection],
+  listedIds: readonly string[],
 ): void {
-  const listedIds = 'items' in body ? body.items.map(({id}) => id) : [];
   if (section === 'documents' || section === 'attachments') {
     runInBackground(removeWithdrawnCopies(account, shipId, section, listedIds));
   }
@@ -103,7 +85,8 @@ export function createShipSectionQuery<Section extends ShipSection>(
         return null;
       }
       const fetchedAt = Date.now();
-      const knownRevision = readKnownRevision(account, shipId);
+      const fleetRow = readFleetRowRevision(account, shipId);
+      const known = pickLatestRevision(fleetRow, readSectionEntry(account, shipId, 'status'));
       try {
         const content = await account.api.revalidate(
           `/ships/${shipId}/${section}`,
@@ -111,8 +94,19 @@ export function createShipSectionQuery<Section extends ShipSection>(
           cached,
         );
         const body: SectionBodies[ShipSection] = content.body;
-        reconcileFiles(account, shipId, section, body);
-        return {content, fetchedAt, revision: 'revision' in body ? body.revision : knownRevision};
+        if ('items' in body) {
+          reconcileFiles(
+            account,
+            shipId,
+            section,
+            body.items.map(({id}) => id),
+          );
+          return {content, fetchedAt, revision: known.revision};
+        }
+        if (content !== cached) {
+          refetchFleetIfBehind(account, body);
+        }
+        return {content, fetchedAt, revision: body.revision, fleetRowRevision: fleetRow.revision};
       } catch (error) {
         if (!hasErrorCode(error, 'not_found')) {
           throw error;
@@ -149,7 +143,8 @@ export async function lookUpShip(account: Account, imoNumber: string): Promise<s
   const {ship, revision} = content.body;
 
   const key = queryKeys.shipSection(ship.id, 'status');
-  const entry = {content, fetchedAt, revision};
+  const fleetRowRevision = readFleetRowRevision(account, ship.id).revision;
+  const entry = {content, fetchedAt, revision, fleetRowRevision};
   await queryClient.invalidateQueries({queryKey: queryKeys.ship(ship.id), refetchType: 'none'});
   storage.write(key, entry);
   queryClient.setQueryData(key, entry);

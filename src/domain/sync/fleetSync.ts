@@ -125,12 +125,15 @@ export class FleetSync {
     query: ReturnType<typeof createPersistedQuery<Content>>,
     revision: string | null,
   ): Promise<void> {
-    await waitUntilIdle(this.account.queryClient);
+    const {queryClient} = this.account;
+    await waitUntilIdle(queryClient);
     if (this.signal.aborted) {
       throw new RequestError('cancelled', 'A newer fleet superseded this synchronization');
     }
     if (revision === null || readEntry(this.account, query.queryKey)?.revision !== revision) {
-      await this.account.queryClient.query({...query, staleTime: 0});
+      // `staleTime: 0` would return the cached entry after the clock has been set back.
+      await queryClient.invalidateQueries({queryKey: query.queryKey, refetchType: 'none'});
+      await queryClient.query(query);
     }
   }
 }

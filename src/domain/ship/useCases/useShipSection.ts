@@ -8,7 +8,8 @@ import {usePersistedResource} from '@infra/usePersistedResource';
 
 import {useFleet} from '../../fleet/useCases/useFleet';
 import {useHasRole} from '../../session/useCases/useProfile';
-import {createShipSectionQuery, pickLatestRevision, type SectionBodies} from '../shipApi';
+import {createShipSectionQuery, type SectionBodies} from '../shipApi';
+import {pickLatestRevision} from '../shipRevision';
 import type {ShipListSection} from '../shipSections';
 
 function useShipSection<Section extends ShipSection>(
