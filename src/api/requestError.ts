@@ -21,3 +21,10 @@ export class RequestError extends Error {
 export function hasErrorCode(error: unknown, code: RequestErrorCode): boolean {
   return error instanceof RequestError && error.code === code;
 }
+
+/** A deletion that is repeated after a lost response finds nothing, which is its goal. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) {
+    throw error;
+  }
+}

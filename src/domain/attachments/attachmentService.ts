@@ -5,7 +5,7 @@ import {
   type UpdateAttachmentInput,
 } from '@keelmark/core';
 
-import {hasErrorCode} from '@api/requestError';
+import {ignoreNotFound} from '@api/requestError';
 import type {Account} from '@infra/account';
 import {queryKeys} from '@infra/queryKeys';
 import {writeEntry} from '@infra/resourceCache';
@@ -87,13 +87,7 @@ export async function uploadAttachment(
 }
 
 export async function deleteAttachment(account: Account, {id, shipId}: Attachment): Promise<void> {
-  try {
-    await account.api.execute('DELETE', `/attachments/${id}`);
-  } catch (error) {
-    if (!hasErrorCode(error, 'not_found')) {
-      throw error;
-    }
-  }
+  await account.api.execute('DELETE', `/attachments/${id}`).catch(ignoreNotFound);
   updateStoredList(account, shipId, list => list.filter(other => other.id !== id));
   await removeCopy(account, id);
 }

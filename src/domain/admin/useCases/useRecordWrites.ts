@@ -1,6 +1,6 @@
 import {visitSchema} from '@keelmark/core';
 
-import {hasErrorCode} from '@api/requestError';
+import {ignoreNotFound} from '@api/requestError';
 import {useAccount} from '@infra/account';
 import {uploadFile, type TransferControls} from '@infra/transfers';
 
@@ -11,13 +11,6 @@ import {
   type EditableEntity,
   type EditableRecords,
 } from '../adminApi';
-
-/** A deletion that is repeated after a lost response finds nothing, which is its goal. */
-function ignoreNotFound(error: unknown): void {
-  if (!hasErrorCode(error, 'not_found')) {
-    throw error;
-  }
-}
 
 /** The writes of the staff console. Each one refreshes whatever is on screen. */
 export function useRecordWrites() {
