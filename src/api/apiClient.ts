@@ -27,6 +27,20 @@ interface ClientOptions {
   onSessionExpired?: () => void;
 }
 
+/** Updates the connectivity store with the outcome of `request`. */
+async function trackReachability<Result>(request: Promise<Result>): Promise<Result> {
+  try {
+    const result = await request;
+    reportReachability(true);
+    return result;
+  } catch (error) {
+    if (error instanceof RequestError && error.code !== 'cancelled') {
+      reportReachability(error.code !== 'offline');
+    }
+    throw error;
+  }
+}
+
 /** Every method rejects with a `RequestError`. */
 export class ApiClient {
   private tokens: Tokens | undefined;
@@ -45,16 +59,21 @@ export class ApiClient {
     schema: z.ZodType<Body>,
     input?: object,
   ): Promise<Body> {
-    return this.runAuthorized(async headers =>
+    return this.runRequest(async headers =>
       parseResponse(await this.send(method, path, headers, input), schema),
     );
   }
 
   /** For routes that answer with no body. */
   execute(method: Method, path: string, input?: object): Promise<void> {
-    return this.runAuthorized(async headers =>
+    return this.runRequest(async headers =>
       assertEmptyResponse(await this.send(method, path, headers, input)),
     );
+  }
+
+  /** Updates the connectivity store with the outcome, as every request does. */
+  probeServer(): Promise<void> {
+    return this.execute('GET', '/health');
   }
 
   /** A conditional GET, which resolves to `cached` itself when the server reports no change. */
@@ -63,7 +82,7 @@ export class ApiClient {
     schema: z.ZodType<Body>,
     cached: TaggedBody<Body> | undefined,
   ): Promise<TaggedBody<Body>> {
-    return this.runAuthorized(async headers => {
+    return this.runRequest(async headers => {
       const response = await this.send(
         'GET',
         path,
@@ -79,7 +98,7 @@ export class ApiClient {
   async runAuthorized<Result>(attempt: (headers: Headers) => Promise<Result>): Promise<Result> {
     const usedTokens = this.tokens;
     try {
-      return await this.runAttempt(attempt);
+      return await attempt(this.getAuthorizationHeaders());
     } catch (error) {
       if (!usedTokens || !hasErrorCode(error, 'unauthenticated')) {
         throw error;
@@ -89,31 +108,24 @@ export class ApiClient {
         this.pendingRefresh ??= this.refreshSession(usedTokens);
         await this.pendingRefresh;
       }
-      return this.runAttempt(attempt);
+      return attempt(this.getAuthorizationHeaders());
     }
   }
 
-  private async runAttempt<Result>(
-    attempt: (headers: Headers) => Promise<Result>,
-  ): Promise<Result> {
-    try {
-      const result = await attempt(
-        this.tokens ? {Authorization: `Bearer ${this.tokens.accessToken}`} : {},
-      );
-      reportReachability(true);
-      return result;
-    } catch (error) {
-      if (error instanceof RequestError && error.code !== 'cancelled') {
-        reportReachability(error.code !== 'offline');
-      }
-      throw error;
-    }
+  private runRequest<Result>(attempt: (headers: Headers) => Promise<Result>): Promise<Result> {
+    return this.runAuthorized(headers => trackReachability(attempt(headers)));
+  }
+
+  private getAuthorizationHeaders(): Headers {
+    return this.tokens ? {Authorization: `Bearer ${this.tokens.accessToken}`} : {};
   }
 
   private async refreshSession({refreshToken}: Tokens): Promise<void> {
     try {
-      const session = await this.runAttempt(async () =>
-        parseResponse(await this.send('POST', '/auth/refresh', {}, {refreshToken}), sessionSchema),
+      const session = await trackReachability(
+        this.send('POST', '/auth/refresh', {}, {refreshToken}).then(response =>
+          parseResponse(response, sessionSchema),
+        ),
       );
       if (this.options.signal?.aborted) {
         throw new RequestError('cancelled', 'The session ended during the token refresh');

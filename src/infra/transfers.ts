@@ -1,10 +1,11 @@
 import type {z} from 'zod';
 
-import {REQUEST_TIMEOUT_MS} from '@api/apiClient';
-import {RequestError} from '@api/requestError';
+import {REQUEST_TIMEOUT_MS, type ApiClient} from '@api/apiClient';
+import {hasErrorCode, RequestError} from '@api/requestError';
 import {parseErrorBody, parseResponse} from '@api/responses';
 
 import type {Account} from './account';
+import {runInBackground} from './backgroundTask';
 import type {FileSystem, TransferRequest} from './device/files';
 
 /** An upload reports progress as the system buffers it, which can be well ahead of a slow link. */
@@ -55,6 +56,21 @@ async function superviseTransfer<Result>(
   }
 }
 
+/** A full disk fails a transfer as a lost link does, so a probe decides whether the app is offline. */
+async function runAuthorizedTransfer<Result>(
+  api: ApiClient,
+  attempt: (headers: TransferRequest['headers']) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await api.runAuthorized(attempt);
+  } catch (error) {
+    if (hasErrorCode(error, 'offline')) {
+      runInBackground(api.probeServer());
+    }
+    throw error;
+  }
+}
+
 interface Download extends TransferControls {
   apiPath: string;
   targetPath: string;
@@ -76,7 +92,7 @@ export async function downloadFile(
   const temporaryPath = `${temporaryDirectory}/${device.generateUuid()}.part`;
   await device.files.createDirectory(temporaryDirectory);
   try {
-    await api.runAuthorized(async headers => {
+    await runAuthorizedTransfer(api, async headers => {
       const {status, etag} = await superviseTransfer(
         account,
         {...controls, stallTimeoutMs: REQUEST_TIMEOUT_MS},
@@ -128,7 +144,7 @@ export function uploadFile<Body>(
   const presentFields = Object.fromEntries(
     Object.entries(fields).filter((field): field is [string, string] => Boolean(field[1])),
   );
-  return api.runAuthorized(async headers => {
+  return runAuthorizedTransfer(api, async headers => {
     const response = await superviseTransfer(
       account,
       {stallTimeoutMs: UPLOAD_STALL_TIMEOUT_MS, ...controls},

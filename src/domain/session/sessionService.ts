@@ -71,9 +71,8 @@ export class SessionService {
     return this.anonymousApi.execute('POST', '/auth/request-code', input);
   }
 
-  /** Updates the connectivity store with the outcome, as every request does. */
   probeServer(): Promise<void> {
-    return this.anonymousApi.execute('GET', '/health');
+    return this.anonymousApi.probeServer();
   }
 
   /** Wipes the device at once, and tells the server if it can be reached. */

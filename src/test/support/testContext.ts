@@ -46,7 +46,7 @@ export function setUpTestContext() {
 
   afterEach(async () => {
     cleanup();
-    useSessionStore.getState().account?.queryClient.clear();
+    useSessionStore.getState().account?.close();
     await api.stop();
     jest.useRealTimers();
     // Background requests can complete between a test's steps, outside any `act` scope.
