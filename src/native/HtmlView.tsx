@@ -10,6 +10,8 @@ export function HtmlView({html, accessibilityLabel}: HtmlViewProps) {
       {...restrictNavigation(url => url === 'about:blank')}
       source={{html}}
       javaScriptEnabled={false}
+      // Without this, a surrounding ScrollView takes every drag on Android.
+      nestedScrollEnabled
       accessibilityLabel={accessibilityLabel}
     />
   );
