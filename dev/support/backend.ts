@@ -7,6 +7,7 @@ import {createStaffAccount, startServer, type RunningServer, type Settings} from
 import {createTestDatabase} from './databases';
 import {HttpClient} from './httpClient';
 import {extractCode, startMailCatcher, type CaughtMail, type MailCatcher} from './mailCatcher';
+import {LOOPBACK_HOST} from './ports';
 import {STAFF_EMAIL, TEST_PASSWORD} from './testLogins';
 
 export {STAFF_EMAIL, TEST_PASSWORD};
@@ -31,7 +32,7 @@ export async function startBackend(options: {
   const settings: Settings = {
     DATABASE_URL: options.databaseUrl,
     FILES_DIR: options.filesDirectory,
-    HOST: '127.0.0.1',
+    HOST: LOOPBACK_HOST,
     PORT: options.port ?? 0,
     SMTP_URL: mailCatcher.smtpUrl,
     MAIL_FROM: 'Keelmark <no-reply@keelmark.test>',

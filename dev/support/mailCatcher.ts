@@ -4,6 +4,8 @@ import {buffer} from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import {SMTPServer} from 'smtp-server';
 
+import {LOOPBACK_HOST} from './ports';
+
 const MAIL_TIMEOUT_MS = 30_000;
 
 export interface CaughtMail {
@@ -57,11 +59,11 @@ export async function startMailCatcher(
   });
   // A sender that is killed mid-session resets its connection, which is not the catcher's failure.
   smtpServer.on('error', () => undefined);
-  const socketServer = smtpServer.listen(options.port ?? 0, '127.0.0.1');
+  const socketServer = smtpServer.listen(options.port ?? 0, LOOPBACK_HOST);
   await once(socketServer, 'listening');
 
   return {
-    smtpUrl: `smtp://127.0.0.1:${(socketServer.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://${LOOPBACK_HOST}:${(socketServer.address() as AddressInfo).port}`,
     inbox,
     async takeMail(recipient) {
       const signal = AbortSignal.timeout(MAIL_TIMEOUT_MS);

@@ -94,13 +94,12 @@ export function buildPeriodicalSurvey(
   return {
     ...createRecordFields(),
     ...NO_WINDOW,
+    ...PUBLISHED_DIRECTLY,
     lastDate: null,
     dueDate: null,
     continuous: false,
     cycleKind: null,
     certificateId: null,
-    visitId: null,
-    draft: false,
     ...values,
   };
 }
