@@ -15,7 +15,7 @@ import {describeDaysLeft} from '@i18n/describeDeadline';
 import {useNow} from '@store/clockStore';
 import {joinFacts} from '@utils/formatting';
 
-import type {FleetRow} from './fleetRows';
+import {hasProblem, type FleetRow} from './fleetRows';
 
 interface ShipCardProps {
   row: FleetRow;
@@ -23,20 +23,16 @@ interface ShipCardProps {
   onOpen: (ship: FleetShip) => void;
 }
 
-export const ShipCard = memo(function ShipCard({
-  row: {ship, state, alerts},
-  today,
-  onOpen,
-}: ShipCardProps) {
+export const ShipCard = memo(function ShipCard({row, today, onOpen}: ShipCardProps) {
   const {t} = useTranslation();
+  const {ship, state, alerts} = row;
   const {imoNumber, flagCode, earliestDueDate, openRecommendationCount, inspection} = ship;
   const needsLookup = isInspectionExpired(ship, useNow());
-  const hasProblem = state === 'overdue' || alerts.length > 0;
 
   return (
     <Card padding="lg" onPress={() => onOpen(ship)} testID="ship-card">
       <Row gap="md" alignItems="flex-start">
-        <IconTile icon="ferry" size={52} tone={hasProblem ? 'red' : 'blue'} />
+        <IconTile icon="ferry" size={52} tone={hasProblem(row) ? 'red' : 'blue'} />
         <Box flex={1}>
           <Text variant="strong">{ship.name}</Text>
           <Text variant="small">{joinFacts(t('fleet.imoNumber', {imoNumber}), ship.shipType)}</Text>

@@ -1,5 +1,4 @@
 import {
-  DUE_STATES,
   getShipState,
   listShipAlerts,
   normalizeImoNumber,
@@ -9,7 +8,7 @@ import {
   type ShipAlert,
 } from '@keelmark/core';
 
-import {normalizeSearchText} from '@utils/search';
+import {createTextMatcher, normalizeSearchText} from '@utils/search';
 
 export interface FleetRow {
   ship: FleetShip;
@@ -18,12 +17,8 @@ export interface FleetRow {
   searchName: string;
 }
 
-/** Lower is more urgent. An alert ranks with overdue, and a ship with no dates ranks last. */
-function getUrgencyRank({state, alerts}: FleetRow): number {
-  if (alerts.length > 0) {
-    return 0;
-  }
-  return state === null ? DUE_STATES.length : DUE_STATES.indexOf(state);
+export function hasProblem({state, alerts}: FleetRow): boolean {
+  return state === 'overdue' || alerts.length > 0;
 }
 
 function getLookupTime({ship}: FleetRow): number {
@@ -41,7 +36,10 @@ function compareDueDates({ship: left}: FleetRow, {ship: right}: FleetRow): numbe
   return left.earliestDueDate < right.earliestDueDate ? -1 : 1;
 }
 
-/** Orders by latest inspection, urgency and due date. The stable sort keeps ties in name order. */
+/**
+ * Orders by latest inspection, then problems first, then due date; ties stay in name order. The
+ * badge's ranking is not used, because it puts a window with months left before an item due today.
+ */
 export function buildFleetRows(ships: readonly FleetShip[], today: CalendarDate): FleetRow[] {
   return ships
     .map(ship => ({
@@ -53,15 +51,15 @@ export function buildFleetRows(ships: readonly FleetShip[], today: CalendarDate)
     .sort(
       (left, right) =>
         getLookupTime(right) - getLookupTime(left) ||
-        getUrgencyRank(left) - getUrgencyRank(right) ||
+        Number(hasProblem(right)) - Number(hasProblem(left)) ||
         compareDueDates(left, right),
     );
 }
 
 export function searchFleetRows(rows: readonly FleetRow[], searchText: string): FleetRow[] {
-  const nameText = normalizeSearchText(searchText);
-  const imoText = normalizeImoNumber(searchText) || nameText;
+  const matchesName = createTextMatcher(searchText);
+  const imoText = normalizeImoNumber(searchText) || searchText;
   return rows.filter(
-    ({ship, searchName}) => searchName.includes(nameText) || ship.imoNumber.includes(imoText),
+    ({ship, searchName}) => matchesName(searchName) || ship.imoNumber.includes(imoText),
   );
 }
