@@ -1,5 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
+import {getRelativeDate} from '../../dev/fakeApi/seed/builders';
 import {SEED_EMAILS, SEED_IDS} from '../../dev/fakeApi/seed/seedConstants';
 import {
   expectNoText,
@@ -7,7 +8,9 @@ import {
   launchSignedIn,
   OFFLINE_BANNER,
   pressControl,
+  relaunchApp,
   SHIP_PATH,
+  waitUntilSynchronized,
 } from './support/appDriver';
 import {api, setUpTestContext} from './support/testContext';
 
@@ -48,6 +51,41 @@ describe("a ship's overview", () => {
 
     await expectText('Status report (PDF)');
   });
+});
+
+describe("with Fleet loaded and a ship's status unreachable", () => {
+  function disconnectShipRoutes() {
+    Object.assign(api.switches, {isNetworkDown: true, pathPattern: /^\/ships\//});
+  }
+
+  test('the screen names the ship', async () => {
+    disconnectShipRoutes();
+
+    await launchSignedIn(SHIP_PATH);
+
+    await expectText('Not downloaded');
+    await expectText('Albatross');
+  });
+
+  test('an outdated status shows the alert that Fleet reports', async () => {
+    await launchSignedIn();
+    await waitUntilSynchronized();
+    api.tables.classRecords.find(({shipId}) => shipId === SEED_IDS.albatross).status = 'suspended';
+    disconnectShipRoutes();
+
+    relaunchApp(SHIP_PATH);
+
+    await expectText('Ship alert: Class suspended');
+  });
+});
+
+test('a continuous survey with no date of its own is overdue when an item is', async () => {
+  const [item] = api.tables.continuousItems;
+  item.dueDate = getRelativeDate(-3);
+
+  await launchSignedIn(`${SHIP_PATH}/surveys/${item.surveyId}`);
+
+  expect(await screen.findByTestId('hero-card')).toHaveTextContent(/3 days overdue/);
 });
 
 describe('a certificate', () => {

@@ -16,7 +16,7 @@ export const attachments = {
   unreadableImage: 'This device cannot read that image. Save it as JPEG or PNG and try again.',
   title: 'Title',
   category: 'Category',
-  note: 'Note (optional)',
+  note: 'Note',
   upload: 'Upload',
   uploaded: 'Attachment added',
   editTitle: 'Rename attachment',

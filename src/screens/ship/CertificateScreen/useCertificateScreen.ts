@@ -4,12 +4,14 @@ import {findById} from '@utils/lists';
 
 export function useCertificateScreen(shipId: string, certificateId: string) {
   const documents = useShipList(shipId, 'documents').data ?? [];
-  return selectResource(useShipStatus(shipId), ({certificates, periodicalSurveys}) => {
+  return selectResource(useShipStatus(shipId), status => {
+    const {certificates, periodicalSurveys, continuousItems} = status;
     const certificate = findById(certificates, certificateId);
     return (
       certificate && {
         certificate,
         surveys: periodicalSurveys.filter(survey => survey.certificateId === certificateId),
+        continuousItems,
         otherCopies: documents.filter(
           copy => copy.certificateId === certificateId && copy.id !== certificate.documentId,
         ),

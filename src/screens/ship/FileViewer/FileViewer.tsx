@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Box} from '@components/Box/Box';
 import {IconButton} from '@components/IconButton/IconButton';
 import {Row} from '@components/Row/Row';
+import {ScrollContent} from '@components/ScrollContent/ScrollContent';
 import {Text} from '@components/Text/Text';
 import type {LocalFile} from '@domain/files/localFile';
 import type {FileLoader} from '@domain/files/useCases/useFileLoader';
@@ -75,7 +76,9 @@ export function FileViewer({shipId, title, loader, sizeBytes, notices, action}: 
         {file ? (
           <FileContent file={file} viewer={viewer} />
         ) : (
-          <DownloadStatus loader={loader} totalBytes={sizeBytes} />
+          <ScrollContent>
+            <DownloadStatus loader={loader} totalBytes={sizeBytes} />
+          </ScrollContent>
         )}
       </Box>
     </ShipScreen>

@@ -3,14 +3,32 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 
 import {Box} from '@components/Box/Box';
-import {InfoRow} from '@components/InfoCard/InfoRow';
 import {Row} from '@components/Row/Row';
 import {Text} from '@components/Text/Text';
+import type {FieldName} from '@i18n/describeFields';
 import {formatNumber} from '@utils/formatting';
 
 /** The window width, at the normal text size, that one column needs. */
 const WIDTH_PER_COLUMN = 125;
 const MAX_COLUMN_COUNT = 3;
+
+interface EntryProps {
+  field: FieldName;
+  value: string | number | null;
+  columnCount?: number;
+}
+
+function Entry({field, value, columnCount = 1}: EntryProps) {
+  const {t} = useTranslation();
+  return (
+    <Box accessible width={`${Math.floor(100 / columnCount)}%`} paddingRight="xxs">
+      <Text variant="small">{t(`fields.${field}`)}</Text>
+      <Text variant="bodyMedium" selectable>
+        {value ?? '–'}
+      </Text>
+    </Box>
+  );
+}
 
 /** The ship's particulars, other than the name, ID number and type that its header shows. */
 export function GeneralData({ship}: {ship: Ship}) {
@@ -20,8 +38,8 @@ export function GeneralData({ship}: {ship: Ship}) {
     MAX_COLUMN_COUNT,
     Math.floor(width / fontScale / WIDTH_PER_COLUMN) || 1,
   );
-  const {flagCode, grossTonnage, deadweight} = ship;
-  const entries = [
+  const {flagCode, grossTonnage, deadweight, managerCompanyName} = ship;
+  const shortEntries = [
     ['callSign', ship.callSign],
     ['flagCode', flagCode && getFlagName(flagCode)],
     ['portOfRegistry', ship.portOfRegistry],
@@ -31,27 +49,15 @@ export function GeneralData({ship}: {ship: Ship}) {
   ] as const;
 
   return (
-    <Box gap="xs">
-      <Row flexWrap="wrap" alignItems="flex-start" columnGap="none">
-        {entries.map(([field, value]) => (
-          <Box
-            key={field}
-            accessible
-            width={`${Math.floor(100 / columnCount)}%`}
-            paddingRight="xxs"
-          >
-            <Text variant="small">{t(`fields.${field}`)}</Text>
-            <Text variant="bodyMedium" selectable>
-              {value ?? '–'}
-            </Text>
-          </Box>
-        ))}
-      </Row>
-      <InfoRow label={t('fields.yard')} value={ship.yard} />
-      <InfoRow label={t('fields.ownerCompanyName')} value={ship.ownerCompanyName} />
-      {ship.managerCompanyName !== null && (
-        <InfoRow label={t('fields.managerCompanyName')} value={ship.managerCompanyName} />
+    <Row flexWrap="wrap" alignItems="flex-start" columnGap="none">
+      {shortEntries.map(([field, value]) => (
+        <Entry key={field} field={field} value={value} columnCount={columnCount} />
+      ))}
+      <Entry field="yard" value={ship.yard} />
+      <Entry field="ownerCompanyName" value={ship.ownerCompanyName} />
+      {managerCompanyName !== null && (
+        <Entry field="managerCompanyName" value={managerCompanyName} />
       )}
-    </Box>
+    </Row>
   );
 }

@@ -13,6 +13,7 @@ import {DueSummary} from '../shared/DueSummary';
 import {HeroCard} from '../shared/HeroCard';
 import {RecordFooter} from '../shared/RecordFooter';
 import {ShipScreen} from '../shared/ShipScreen';
+import {getSurveyDates} from '../shared/surveyDates';
 import {useShipNavigation} from '../shared/useShipNavigation';
 import {usePeriodicalSurveyScreen} from './usePeriodicalSurveyScreen';
 
@@ -30,7 +31,7 @@ export function PeriodicalSurveyScreen({route}: RouteProps<'PeriodicalSurvey'>) 
             <HeroCard
               icon="clipboard-pulse"
               title={survey.name}
-              badges={<DueSummary dates={survey} />}
+              badges={<DueSummary dates={getSurveyDates(survey, items)} isDraft={survey.draft} />}
             />
             <InfoCard icon="information" title={t('ship.details')}>
               <InfoRow label={t('fields.lastDate')} value={formatOptionalDate(survey.lastDate)} />

@@ -2,6 +2,8 @@ import {useShipStatus} from '@domain/ship/useCases/useShipSection';
 import {selectResource} from '@infra/resourceState';
 import {findById} from '@utils/lists';
 
+import {listSurveyItems} from '../shared/surveyDates';
+
 export function usePeriodicalSurveyScreen(shipId: string, surveyId: string) {
   return selectResource(
     useShipStatus(shipId),
@@ -11,7 +13,7 @@ export function usePeriodicalSurveyScreen(shipId: string, surveyId: string) {
         survey && {
           survey,
           certificate: findById(certificates, survey.certificateId),
-          items: continuousItems.filter(item => item.surveyId === surveyId),
+          items: listSurveyItems(survey, continuousItems),
         }
       );
     },

@@ -93,7 +93,7 @@ export function SurveyStatusScreen({shipId}: ShipTabProps) {
             <InfoCard icon="clipboard-pulse" title={t('ship.status.periodicalSurveys')}>
               <RowGroup emptyMessage={t('ship.status.noPeriodicalSurveys')}>
                 {status.periodicalSurveys.map(survey => (
-                  <SurveyRow key={survey.id} survey={survey} />
+                  <SurveyRow key={survey.id} survey={survey} shipItems={status.continuousItems} />
                 ))}
               </RowGroup>
             </InfoCard>

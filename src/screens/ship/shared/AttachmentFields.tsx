@@ -31,7 +31,13 @@ export function AttachmentFields({control}: {control: AttachmentControl}) {
         label={t('attachments.category')}
         options={categories}
       />
-      <FormTextField control={control} name="note" label={t('attachments.note')} multiline />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('attachments.note')}
+        isOptional
+        multiline
+      />
     </>
   );
 }

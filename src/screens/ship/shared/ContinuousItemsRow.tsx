@@ -1,10 +1,11 @@
-import {findEarliestDate, type ContinuousItem, type PeriodicalSurvey} from '@keelmark/core';
+import type {ContinuousItem, PeriodicalSurvey} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '@components/ListRow/ListRow';
 import {joinFacts} from '@utils/formatting';
 
 import {DueSummary} from './DueSummary';
+import {getFirstItemDates, listSurveyItems} from './surveyDates';
 import {useShipNavigation} from './useShipNavigation';
 
 /** Summarizes those of `shipItems` that belong to `survey` by their earliest due date. */
@@ -17,8 +18,8 @@ export function ContinuousItemsRow({
 }) {
   const {t} = useTranslation();
   const {openContinuousItems} = useShipNavigation(survey.shipId);
-  const items = shipItems.filter(({surveyId}) => surveyId === survey.id);
-  const dueDate = findEarliestDate(items.map(item => item.dueDate));
+  const items = listSurveyItems(survey, shipItems);
+  const {dueDate} = getFirstItemDates(items);
   return (
     <ListRow
       title={survey.name}
