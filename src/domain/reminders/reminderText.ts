@@ -29,7 +29,7 @@ export function composeReminder(
     .slice(0, MAX_LISTED_COUNT)
     .map(deadline => `${deadline.shipName}: ${describeDeadline(deadline)}`);
   if (deadlines.length > MAX_LISTED_COUNT) {
-    lines.push(i18n.t('settings.reminders.more', {count: deadlines.length - MAX_LISTED_COUNT}));
+    lines.push(i18n.t('common.andMore', {count: deadlines.length - MAX_LISTED_COUNT}));
   }
   const date = deadlines[0].dueDate;
   const isOneDate = deadlines.every(({dueDate}) => dueDate === date);

@@ -15,6 +15,7 @@ export const common = {
   optional: 'Optional',
   search: 'Search',
   searchForMore: 'Search to find more.',
+  andMore: 'and {{count, number}} more',
   choose: 'Choose…',
   pickDate: 'Open calendar: {{label}}',
   datePlaceholder: 'YYYY-MM-DD',
@@ -40,7 +41,8 @@ export const common = {
   failure: {
     offline: {
       title: 'Not downloaded',
-      message: 'This is not on your device yet. It will load when you have a connection.',
+      message:
+        'This is not on your device yet, and the server cannot be reached. It loads once the connection is back.',
     },
     forbidden: {
       title: 'Account not authorised',

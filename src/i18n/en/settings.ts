@@ -24,7 +24,6 @@ export const settings = {
     dueOn_one: 'Due {{date, day}}',
     dueOn_other: '{{count, number}} items due {{date, day}}',
     dueFrom: '{{count, number}} items coming due, the first on {{date, day}}',
-    more: 'and {{count, number}} more',
   },
   mail: {
     title: 'E-mail',

@@ -48,7 +48,11 @@ export function DueDatesScreen() {
         title: t('fleet.due.noMatches'),
         action: {label: t('fleet.due.clearFilter'), onPress: screen.clearFilter},
       }
-    : {icon: 'calendar-blank', title: t('fleet.due.empty'), message: t('fleet.due.emptyHint')};
+    : {
+        icon: 'calendar-blank',
+        title: t('fleet.due.empty'),
+        message: t(screen.ships.length > 0 ? 'fleet.due.emptyHint' : 'fleet.empty'),
+      };
 
   const tools = deadlines.length > 0 && (
     <Row flexWrap="wrap">

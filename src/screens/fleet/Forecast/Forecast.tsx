@@ -43,7 +43,7 @@ export function Forecast({
       .map(({name}) => name)
       .join(', ');
     return ships.length > MAX_NAMED_SHIPS
-      ? `${names} ${t('settings.reminders.more', {count: ships.length - MAX_NAMED_SHIPS})}`
+      ? `${names} ${t('common.andMore', {count: ships.length - MAX_NAMED_SHIPS})}`
       : names;
   }
 
