@@ -3,7 +3,7 @@ import {sql} from 'kysely';
 import {describe, expect, test, vi} from 'vitest';
 
 import {findCaller} from '../src/accounts/sessions';
-import {defineBatchedLookup} from '../src/database/batchedLookups';
+import {defineBatchedCall} from '../src/database/batchedCalls';
 import {defineStatement} from '../src/database/statements';
 import {createCompanyClient, createShip, createSurvey} from './support/factories';
 import {listIds, listItems, runInParallel} from './support/responses';
@@ -14,26 +14,32 @@ setUpBackend();
 const getDatabase = () => backend.server.services.database;
 
 describe('a statement', () => {
-  const buildQuery = (variant, {text}) =>
-    sql`select ${sql.lit(variant)} as variant, ${text ?? 'default'}::text as text`;
+  function defineEcho(buildQuery = ({text}) => sql`select ${text ?? 'default'}::text as text`) {
+    return defineStatement({
+      valueTypes: {id: 'integer', text: 'text'},
+      maxBatchSize: 3,
+      buildQuery,
+    });
+  }
 
   test('is built once and runs with the values of each call', async () => {
-    const buildSpy = vi.fn(buildQuery);
-    const runStatement = defineStatement(buildSpy);
-    await runStatement(getDatabase(), 'a', {text: 'first'});
-    expect(await runStatement(getDatabase(), 'a', {text: 'second'})).toMatchObject([
-      {text: 'second'},
-    ]);
-    expect(buildSpy).toHaveBeenCalledOnce();
+    const buildQuery = vi.fn(({text}) => sql`select ${text} as text`);
+    const runStatement = defineEcho(buildQuery);
+    await runStatement(getDatabase(), {text: 'first'});
+    expect(await runStatement(getDatabase(), {text: 'second'})).toMatchObject({text: 'second'});
+    expect(buildQuery).toHaveBeenCalledOnce();
   });
 
-  test.each([
-    ['variant', 'b', 'first', {variant: 'b', text: 'first'}],
-    ['set of defined values', 'a', undefined, {variant: 'a', text: 'default'}],
-  ])('is built again for another %s', async (_, variant, text, expected) => {
-    const runStatement = defineStatement(buildQuery);
-    await runStatement(getDatabase(), 'a', {text: 'first'});
-    expect(await runStatement(getDatabase(), variant, {text})).toEqual([expected]);
+  test('is built again for another set of defined values', async () => {
+    const runStatement = defineEcho();
+    await runStatement(getDatabase(), {id: 1, text: 'first'});
+    expect(await runStatement(getDatabase(), {id: 1})).toMatchObject({text: 'default'});
+  });
+
+  test('gives each call of a batch its own row, or none', async () => {
+    const runStatement = defineEcho(({id}) => sql`select ${id} as id where ${id} <> 1`);
+    const rows = await runInParallel(5, id => runStatement(getDatabase(), {id}));
+    expect(rows.map(row => row?.id)).toEqual([0, undefined, 2, 3, 4]);
   });
 
   test('gives concurrent callers of one role only their own ships and deadlines', async () => {
@@ -49,41 +55,37 @@ describe('a statement', () => {
   });
 });
 
-describe('a batched lookup', () => {
-  test('shares one query with the lookups of the same turn', async () => {
-    const findValues = vi.fn().mockResolvedValue(new Map([['a', 1]]));
-    const lookUp = defineBatchedLookup(findValues);
-    expect(await Promise.all(['a', 'b'].map(key => lookUp(getDatabase(), key)))).toEqual([
-      1,
-      undefined,
-    ]);
-    expect(findValues).toHaveBeenCalledOnce();
+describe('a batched call', () => {
+  test('shares a run with the calls of the same turn, up to the batch size', async () => {
+    const runBatch = vi.fn(async (_, inputs) => inputs);
+    const runCall = defineBatchedCall(2, runBatch);
+    await runInParallel(3, index => runCall(getDatabase(), index));
+    expect(runBatch.mock.calls.map(([, inputs]) => inputs)).toEqual([[0, 1], [2]]);
   });
 
-  test('never joins a query that has already started', async () => {
-    const lookUp = defineBatchedLookup(
+  test('never joins a run that has already started', async () => {
+    const runCall = defineBatchedCall(
+      2,
       vi
         .fn()
         .mockReturnValueOnce(new Promise(() => undefined))
-        .mockResolvedValue(new Map([['a', 'new']])),
+        .mockResolvedValue(['new']),
     );
-    lookUp(getDatabase(), 'a');
+    runCall(getDatabase(), 'a');
     await setImmediate();
-    expect(await lookUp(getDatabase(), 'a')).toBe('new');
+    expect(await runCall(getDatabase(), 'a')).toBe('new');
   });
 
-  test('works again after a failed query', async () => {
-    const lookUp = defineBatchedLookup(
-      vi
-        .fn()
-        .mockRejectedValueOnce(new Error('Connection lost'))
-        .mockResolvedValue(new Map([['a', 1]])),
+  test('works again after a failed run', async () => {
+    const runCall = defineBatchedCall(
+      2,
+      vi.fn().mockRejectedValueOnce(new Error('Connection lost')).mockResolvedValue([1]),
     );
-    await expect(lookUp(getDatabase(), 'a')).rejects.toThrow('Connection lost');
-    expect(await lookUp(getDatabase(), 'a')).toBe(1);
+    await expect(runCall(getDatabase(), 'a')).rejects.toThrow('Connection lost');
+    expect(await runCall(getDatabase(), 'a')).toBe(1);
   });
 
-  test('of access tokens finds the holder of each valid one', async () => {
+  test('for access tokens finds the holder of each valid one', async () => {
     const clients = await runInParallel(3, () => createCompanyClient());
     await clients[1].post('/auth/sign-out');
     const callers = await Promise.all(

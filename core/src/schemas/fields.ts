@@ -16,7 +16,7 @@ function describeError(message: string) {
 }
 
 /** PostgreSQL text rejects NUL, and UTF-8 cannot encode an unpaired surrogate. */
-function isStorable(text: string): boolean {
+export function isStorable(text: string): boolean {
   return !text.includes('\0') && !/[\ud800-\udfff]/u.test(text);
 }
 

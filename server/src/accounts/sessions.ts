@@ -2,9 +2,8 @@ import type {Profile, Session} from '@keelmark/core';
 import {sql} from 'kysely';
 
 import type {Caller} from '../access/access';
-import {defineBatchedLookup} from '../database/batchedLookups';
 import type {Database} from '../database/connection';
-import {addToNow, hideFromPlanner} from '../database/expressions';
+import {addToNow} from '../database/expressions';
 import {defineStatement} from '../database/statements';
 import {generateToken, hashSecret} from './secrets';
 
@@ -15,32 +14,21 @@ const REUSE_GRACE_PERIOD = '5 minutes';
 
 const NOW = sql<string>`now()`;
 
-const findTokenHolders = defineStatement<
-  null,
-  {tokenHashes: string[]},
-  {hash: string; caller: Caller}
->(
-  // `limit 1` keeps the planner on the indexes while the tables are small.
-  (_, {tokenHashes}) => sql`
-    select hash, to_json(caller) as caller
-    from unnest(${hideFromPlanner(tokenHashes, 'text[]')}) as hash, lateral (
-      select "sessionId", "userId", role, "companyId", "flagCode"
-      from access_tokens
-        join sessions on sessions.id = access_tokens."sessionId"
-        join users on users.id = sessions."userId"
-      where "tokenHash" = hash and access_tokens."expiresAt" > now() and users.active
-      limit 1
-    ) as caller
+const findTokenHolder = defineStatement<{tokenHash: string}, Caller>({
+  valueTypes: {tokenHash: 'text'},
+  maxBatchSize: 100,
+  buildQuery: ({tokenHash}) => sql`
+    select "sessionId", "userId", role, "companyId", "flagCode"
+    from access_tokens
+      join sessions on sessions.id = access_tokens."sessionId"
+      join users on users.id = sessions."userId"
+    where access_tokens."tokenHash" = ${tokenHash} and access_tokens."expiresAt" > now()
+      and users.active
   `,
-);
-
-const findTokenHolder = defineBatchedLookup(async (database, tokenHashes) => {
-  const rows = await findTokenHolders(database, null, {tokenHashes});
-  return new Map(rows.map(({hash, caller}) => [hash, caller]));
 });
 
 export function findCaller(database: Database, accessToken: string): Promise<Caller | undefined> {
-  return findTokenHolder(database, hashSecret(accessToken));
+  return findTokenHolder(database, {tokenHash: hashSecret(accessToken)});
 }
 
 export function getProfile(database: Database, userId: string): Promise<Profile> {

@@ -5,8 +5,8 @@ import {parseSettings, settingsSchema} from '../settings';
 import {runCommand} from './runCommand';
 
 const LOGGER_OPTIONS = {
-  // Writes off the event loop. Pending lines are flushed when the process exits.
-  stream: destination({sync: false}),
+  // Writes in blocks, off the event loop. Pending lines are flushed when the process exits.
+  stream: destination({sync: false, minLength: 8192, periodicFlush: 100}),
   // A query string can hold search text, or a secret that a client put there by mistake.
   redact: {paths: ['req.url'], censor: (url: unknown) => String(url).split('?')[0]},
 };

@@ -30,17 +30,6 @@ export function matchesFilters(filters: Record<string, string | undefined>): Raw
   return sql<SqlBool>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }
 
-/**
- * Wraps a parameter in a subquery. PostgreSQL then cannot use its value in estimates, so it keeps
- * one plan for the prepared statement instead of planning every execution.
- */
-export function hideFromPlanner<Value>(
-  parameter: Expression<Value>,
-  type: 'bigint' | 'date' | 'integer' | 'text' | 'text[]' | 'uuid',
-): RawBuilder<Value> {
-  return sql`(select ${parameter}::${sql.raw(type)})`;
-}
-
 /** A select list of the columns that are named like the fields of `schema`. */
 export function listColumns(schema: z.ZodObject): RawBuilder<unknown> {
   return sql.join(Object.keys(schema.shape).map(column => sql.id(column)));

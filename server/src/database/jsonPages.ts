@@ -1,10 +1,8 @@
 import type {PageQuery} from '@keelmark/core';
 import {sql, type RawBuilder} from 'kysely';
-import type {z} from 'zod';
 
-import {hideFromPlanner, listColumns, toJsonArray} from './expressions';
 import {decodeCursor, encodeCursor, followsCursor, type SortOrder} from './pagination';
-import type {Placeholders} from './statements';
+import type {Placeholders, ValueTypes} from './statements';
 
 // Pages for statements that are compiled once. PostgreSQL builds the JSON, which is sent unparsed.
 
@@ -13,8 +11,11 @@ export interface PageValues {
   cursorKeys?: string[];
 }
 
+export const PAGE_VALUE_TYPES: ValueTypes<PageValues> = {limit: 'integer', cursorKeys: 'text[]'};
+
 export interface PageJson {
-  itemsJson: string;
+  /** The items, separated by commas; null for none. */
+  itemsJson: string | null;
   /** The last item's sort keys; null on the last page. */
   sortKeys: string[] | null;
 }
@@ -29,44 +30,50 @@ export function selectPageRows(
   order: SortOrder,
   {limit, cursorKeys}: Placeholders<PageValues>,
 ): RawBuilder<unknown> {
+  // As a subquery, each key is parsed once instead of for every row.
   const cursorValues =
     cursorKeys &&
-    order.keys.map(([, type], index) =>
-      hideFromPlanner(sql`(${cursorKeys}::text[])[${sql.lit(index + 1)}]`, type),
+    order.keys.map(
+      ([, type], index) => sql`(select ${cursorKeys}[${sql.lit(index + 1)}]::${sql.raw(type)})`,
     );
   return sql`
     select * from (${query}) as candidate
     where ${cursorValues ? followsCursor(order, cursorValues) : sql`true`}
     order by ${sql.join(order.keys.map(([key]) => sql`${key} ${sql.raw(order.direction)}`))}
-    limit ${hideFromPlanner(limit, 'integer')} + 1
+    limit ${limit} + 1
   `;
 }
 
-/** Turns the result of `selectPageRows` into one row, with items that have the fields of `schema`. */
+/** Turns the result of `selectPageRows` into one row. `itemJson` refers to each row as `item`. */
 export function selectPageJson(
   pageRows: RawBuilder<unknown>,
-  schema: z.ZodObject,
+  itemJson: RawBuilder<unknown>,
   order: SortOrder,
-  values: Placeholders<PageValues>,
+  {limit}: Placeholders<PageValues>,
 ): RawBuilder<PageJson> {
-  const limit = hideFromPlanner(values.limit, 'integer');
   const keyTexts = order.keys.map(([key]) => sql`(${key})::text`);
   return sql`
-    with page as materialized (${pageRows})
     select
-      ${toJsonArray(sql`(select ${listColumns(schema)} from page limit ${limit})`)}::text
-        as "itemsJson",
-      (
-        select array[${sql.join(keyTexts)}] from (table page offset ${limit} - 1 limit 1) as last_item
-        where exists (table page offset ${limit})
-      ) as "sortKeys"
+      string_agg(json, ',') filter (where "rowNumber" <= ${limit}) as "itemsJson",
+      case when count(*) > ${limit} then
+        min(array[${sql.join(keyTexts)}]) filter (where "rowNumber" = ${limit})
+      end as "sortKeys"
+    from (
+      select *, ${itemJson}::text as json, row_number() over () as "rowNumber"
+      from (${pageRows}) as item
+    ) as page
   `;
 }
 
-export function formatPageJson([page]: PageJson[]): string {
+export function formatPageJson(page: PageJson | undefined): Buffer {
   if (!page) {
     throw new Error('The query of selectPageJson returned no row');
   }
   const nextCursor = page.sortKeys && encodeCursor(page.sortKeys);
-  return `{"items":${page.itemsJson},"nextCursor":${JSON.stringify(nextCursor)}}`;
+  const parts = [
+    '{"items":[',
+    page.itemsJson ?? '',
+    `],"nextCursor":${JSON.stringify(nextCursor)}}`,
+  ];
+  return Buffer.concat(parts.map(part => Buffer.from(part)));
 }

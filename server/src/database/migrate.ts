@@ -1,5 +1,6 @@
 import {Migrator, sql, type Migration} from 'kysely';
 
+import {upgradeReadModel} from '../readModel/readModel';
 import type {Database} from './connection';
 import {accountsMigration} from './migrations/0001-accounts';
 import {registerMigration} from './migrations/0002-register';
@@ -7,30 +8,40 @@ import {logsMigration} from './migrations/0003-logs';
 import {readModelMigration} from './migrations/0004-readModel';
 import {recordViewsMigration} from './migrations/0005-recordViews';
 import {draftSurveysMigration} from './migrations/0006-draftSurveys';
-
-function createMigration(statements: string): Migration {
-  return {
-    async up(database) {
-      await sql.raw(statements).execute(database);
-    },
-  };
-}
+import {fleetItemJsonMigration} from './migrations/0007-fleetItemJson';
 
 /** A released migration is never edited; a schema change appends a new one. */
-const MIGRATIONS = {
-  '0001-accounts': createMigration(accountsMigration),
-  '0002-register': createMigration(registerMigration),
-  '0003-logs': createMigration(logsMigration),
-  '0004-readModel': createMigration(readModelMigration),
-  '0005-recordViews': createMigration(recordViewsMigration),
-  '0006-draftSurveys': createMigration(draftSurveysMigration),
+export const MIGRATIONS = {
+  '0001-accounts': accountsMigration,
+  '0002-register': registerMigration,
+  '0003-logs': logsMigration,
+  '0004-readModel': readModelMigration,
+  '0005-recordViews': recordViewsMigration,
+  '0006-draftSurveys': draftSurveysMigration,
+  '0007-fleetItemJson': fleetItemJsonMigration,
 };
+
+/** The last migration also rebuilds the read model, whose code works only on the latest schema. */
+function listMigrations(): Record<string, Migration> {
+  const entries = Object.entries(MIGRATIONS);
+  return Object.fromEntries(
+    entries.map(([name, statements], index) => {
+      async function up(transaction: Database): Promise<void> {
+        await sql.raw(statements).execute(transaction);
+        if (index === entries.length - 1) {
+          await upgradeReadModel(transaction);
+        }
+      }
+      return [name, {up}];
+    }),
+  );
+}
 
 /** Applies pending migrations in one transaction. Concurrent callers wait on a database lock. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const migrator = new Migrator({
     db: database,
-    provider: {getMigrations: () => Promise.resolve(MIGRATIONS)},
+    provider: {getMigrations: () => Promise.resolve(listMigrations())},
   });
   const {error} = await migrator.migrateToLatest();
   if (error) {

@@ -1,11 +1,11 @@
-import type {Page, PageQuery} from '@keelmark/core';
+import {isStorable, type Page, type PageQuery} from '@keelmark/core';
 import {sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool} from 'kysely';
 import {z} from 'zod';
 
 import {createFieldError} from '../http/apiError';
 
 const KEY_SCHEMAS = {
-  text: z.string().refine(text => !text.includes('\0')),
+  text: z.string().refine(isStorable),
   date: z.iso.date().refine(date => date >= '0001'),
   uuid: z.guid(),
   bigint: z.string().regex(/^\d{1,18}$/),

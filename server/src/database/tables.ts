@@ -122,6 +122,6 @@ export interface Tables extends Views {
   import_progress: {id: string; processedRowCount: number; rowCount: number};
 
   deadlines: FleetDeadline;
-  fleet_ships: Omit<FleetShip, 'inspection' | 'revision'> & {revision: string};
+  fleet_ships: Omit<FleetShip, 'inspection' | 'revision'> & {revision: string; itemJson: FleetShip};
   ship_statuses: {id: string; gzippedJson: Buffer};
 }

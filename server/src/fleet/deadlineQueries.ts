@@ -1,6 +1,5 @@
 import {
   DUE_SOON_DAYS,
-  fleetDeadlineSchema,
   type DueState,
   type FleetDeadline,
   type FleetDeadlineQuery,
@@ -11,10 +10,10 @@ import {sql, type RawBuilder} from 'kysely';
 import {selectReadableShipIds, type Reader, type ReaderScope} from '../access/access';
 import {defineReaderStatement} from '../access/readerStatements';
 import type {Database} from '../database/connection';
-import {hideFromPlanner} from '../database/expressions';
 import {
   formatPageJson,
   getPageValues,
+  PAGE_VALUE_TYPES,
   selectPageJson,
   selectPageRows,
   type PageJson,
@@ -49,12 +48,11 @@ function hasDueState(states: RawBuilder<DueState[]>, today: RawBuilder<string>) 
     ok: sql`"dueDate" > ${dueSoonEnd} and not ${isInWindow} and ${isValid}`,
   };
   const alternatives = Object.entries(conditions).map(
-    ([state, condition]) =>
-      sql`(select ${sql.lit(state)} = any(${states}::text[])) and ${condition}`,
+    ([state, condition]) => sql`(select ${sql.lit(state)} = any(${states})) and ${condition}`,
   );
   // Implied by the alternatives, but in a form that ends an index scan early.
   const latestDueDate = sql`(select case
-    when ${states}::text[] <@ '{overdue, due_soon}' then ${dueSoonEnd} else 'infinity'
+    when ${states} <@ '{overdue, due_soon}' then ${dueSoonEnd} else 'infinity'
   end)`;
   return sql`(${sql.join(alternatives, sql` or `)}) and "dueDate" <= ${latestDueDate}`;
 }
@@ -62,9 +60,9 @@ function hasDueState(states: RawBuilder<DueState[]>, today: RawBuilder<string>) 
 function selectDeadlineRows(reader: ReaderScope, values: Placeholders<DeadlineValues>) {
   const {shipId, state, today, from, to} = values;
   const filters = [
-    state && today && hasDueState(state, hideFromPlanner(today, 'date')),
-    from && sql`"dueDate" >= ${hideFromPlanner(from, 'date')}`,
-    to && sql`"dueDate" <= ${hideFromPlanner(to, 'date')}`,
+    state && today && hasDueState(state, today),
+    from && sql`"dueDate" >= ${from}`,
+    to && sql`"dueDate" <= ${to}`,
   ].filter(filter => filter !== undefined);
   const selectMatching = (condition: RawBuilder<unknown>) =>
     sql`select * from deadlines where ${sql.join([condition, ...filters], sql` and `)}`;
@@ -96,15 +94,17 @@ function selectDeadlineRows(reader: ReaderScope, values: Placeholders<DeadlineVa
   `;
 }
 
-const fetchDeadlinePage = defineReaderStatement<DeadlineValues, PageJson>((reader, values) =>
-  selectPageJson(selectDeadlineRows(reader, values), fleetDeadlineSchema, BY_DUE_DATE, values),
+const fetchDeadlinePage = defineReaderStatement<DeadlineValues, PageJson>(
+  {...PAGE_VALUE_TYPES, shipId: 'uuid[]', state: 'text[]', today: 'date', from: 'date', to: 'date'},
+  (reader, values) =>
+    selectPageJson(selectDeadlineRows(reader, values), sql`row_to_json(item)`, BY_DUE_DATE, values),
 );
 
 export async function fetchFleetDeadlinesJson(
   database: Database,
   reader: Reader,
   query: FleetDeadlineQuery,
-): Promise<string> {
+): Promise<Buffer> {
   const {shipId, state, today, from, to} = query;
   const values = {shipId, state, today, from, to, ...getPageValues(query, BY_DUE_DATE)};
   return formatPageJson(await fetchDeadlinePage(database, reader, values));
@@ -115,5 +115,6 @@ export async function listFleetDeadlines(
   reader: Reader,
   query: FleetDeadlineQuery,
 ): Promise<Page<FleetDeadline>> {
-  return JSON.parse(await fetchFleetDeadlinesJson(database, reader, query)) as Page<FleetDeadline>;
+  const json = await fetchFleetDeadlinesJson(database, reader, query);
+  return JSON.parse(json.toString()) as Page<FleetDeadline>;
 }

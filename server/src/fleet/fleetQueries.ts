@@ -16,6 +16,7 @@ import {addToNow, containsText} from '../database/expressions';
 import {
   formatPageJson,
   getPageValues,
+  PAGE_VALUE_TYPES,
   selectPageJson,
   selectPageRows,
   type PageJson,
@@ -90,15 +91,21 @@ async function listInspectedShips(
 }
 
 const fetchFleetPage = defineReaderStatement<PageValues & SearchTexts, PageJson>(
+  {...PAGE_VALUE_TYPES, nameText: 'text', imoText: 'text'},
   (reader, {nameText, imoText, ...page}) => {
     // As an array, the ids are looked up one by one, however many ships the register has.
     const isReadable =
       reader.role === 'staff' ? sql`true` : sql`id = any(array${selectReadableShipIds(reader)})`;
     const ships = sql`
-      select *, null as inspection from fleet_ships
+      select id, name, "itemJson" from fleet_ships
       where ${isReadable} and ${matchesSearch({nameText, imoText})}
     `;
-    return selectPageJson(selectPageRows(ships, BY_NAME, page), fleetShipSchema, BY_NAME, page);
+    return selectPageJson(
+      selectPageRows(ships, BY_NAME, page),
+      sql`item."itemJson"`,
+      BY_NAME,
+      page,
+    );
   },
 );
 
@@ -106,7 +113,7 @@ export async function fetchFleetJson(
   database: Database,
   reader: Reader,
   query: SearchQuery,
-): Promise<string> {
+): Promise<string | Buffer> {
   if (reader.role === 'psc') {
     return JSON.stringify(await listInspectedShips(database, reader, query));
   }

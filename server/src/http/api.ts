@@ -20,8 +20,12 @@ export const COMPRESSION_OPTIONS: FastifyCompressOptions = {
   encodings: ['gzip'],
   globalDecompression: false,
   detectAlreadyCompressed: false,
-  // Half the CPU time of the default level, for bodies that are about a tenth larger.
-  zlibOptions: {level: 3},
+  zlibOptions: {
+    // Half the CPU time of the default level, for bodies that are about a tenth larger.
+    level: 3,
+    // Each output chunk of a stream costs a trip to the thread pool and a socket write.
+    chunkSize: 64 * 1024,
+  },
   // Up to this size, compressing at once costs the event loop less than setting up a stream.
   syncThreshold: 64 * 1024,
 };

@@ -5,7 +5,7 @@ import {listDeadlines, splitIntoChunks, summarizeShip, type ShipStatus} from '@k
 import {insertRows} from '../database/bulkWrites';
 import type {Database} from '../database/connection';
 import {isAnyOf} from '../database/expressions';
-import {buildPublishedStatusJsons} from '../ships/shipQueries';
+import {buildPublishedStatusJsons, type ShipRevision} from '../ships/shipQueries';
 
 /** Bounds the memory of a rebuild that covers thousands of ships. */
 const SHIPS_PER_BATCH = 250;
@@ -19,24 +19,25 @@ function generateRevision(): string {
 function deriveRows(statusJson: string) {
   const status = JSON.parse(statusJson) as ShipStatus;
   const {id, name, imoNumber, flagCode, shipType} = status.ship;
+  const fleetShip = {
+    id,
+    name,
+    imoNumber,
+    flagCode,
+    shipType,
+    ...summarizeShip(status),
+    classStatus: status.classRecord?.status ?? null,
+    revision: status.revision,
+  };
   return {
     deadlines: listDeadlines(status).map(deadline => ({shipId: id, shipName: name, ...deadline})),
-    fleetShip: {
-      id,
-      name,
-      imoNumber,
-      flagCode,
-      shipType,
-      classStatus: status.classRecord?.status ?? null,
-      revision: status.revision,
-      ...summarizeShip(status),
-    },
+    fleetShip: {...fleetShip, itemJson: {...fleetShip, inspection: null}},
     shipStatus: {id, gzippedJson: gzipSync(statusJson)},
   };
 }
 
-async function rebuildBatch(transaction: Database, shipIds: readonly string[]): Promise<void> {
-  const ships = shipIds.map(id => ({id, revision: generateRevision()}));
+async function rebuildBatch(transaction: Database, ships: readonly ShipRevision[]): Promise<void> {
+  const shipIds = ships.map(({id}) => id);
   const shipRows = (await buildPublishedStatusJsons(transaction, ships)).map(deriveRows);
 
   await transaction.deleteFrom('deadlines').where(isAnyOf('shipId', shipIds)).execute();
@@ -53,12 +54,20 @@ async function rebuildBatch(transaction: Database, shipIds: readonly string[]): 
   await transaction.insertInto('ship_statuses').values(shipStatuses).execute();
 }
 
-/** Recomputes the read model of `shipIds`, and gives each ship a new revision. */
-export async function rebuildReadModel(
-  transaction: Database,
-  shipIds: readonly string[],
-): Promise<void> {
-  for (const batch of splitIntoChunks(shipIds, SHIPS_PER_BATCH)) {
+async function rebuildShips(transaction: Database, ships: readonly ShipRevision[]): Promise<void> {
+  for (const batch of splitIntoChunks(ships, SHIPS_PER_BATCH)) {
     await rebuildBatch(transaction, batch);
   }
+}
+
+/** Recomputes the read model of `shipIds`, and gives each ship a new revision. */
+export function rebuildReadModel(transaction: Database, shipIds: readonly string[]): Promise<void> {
+  const ships = shipIds.map(id => ({id, revision: generateRevision()}));
+  return rebuildShips(transaction, ships);
+}
+
+/** Recomputes every ship in this release's format. No record has changed, so revisions stay. */
+export async function upgradeReadModel(transaction: Database): Promise<void> {
+  const ships = await transaction.selectFrom('fleet_ships').select(['id', 'revision']).execute();
+  await rebuildShips(transaction, ships);
 }

@@ -143,10 +143,15 @@ export async function fetchShipStatus(
   return JSON.parse(await fetchShipStatusJson(database, reader, shipId)) as ShipStatus;
 }
 
+export interface ShipRevision {
+  id: string;
+  revision: string;
+}
+
 /** Builds the status without drafts of each of `ships` that exists. Applies no ship access rule. */
 export async function buildPublishedStatusJsons(
   database: Database,
-  ships: readonly {id: string; revision: string}[],
+  ships: readonly ShipRevision[],
 ): Promise<string[]> {
   const ids = ships.map(({id}) => id);
   const revisions = ships.map(({revision}) => revision);

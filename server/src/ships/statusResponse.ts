@@ -8,6 +8,7 @@ import {sendGzippedJson, sendJsonText} from '../http/jsonText';
 import {fetchShipStatusJson} from './shipQueries';
 
 const findStoredStatus = defineReaderStatement<{shipId: string}, {gzippedJson: Buffer}>(
+  {shipId: 'uuid'},
   (reader, {shipId}) => sql`
     select "gzippedJson" from ship_statuses
     where id = ${shipId} and ${canReadShip(reader, 'ship_statuses.id')}
@@ -21,7 +22,7 @@ export async function sendShipStatus(reply: FastifyReply, shipId: string): Promi
   if (caller.role === 'staff') {
     return sendJsonText(reply, await fetchShipStatusJson(database, caller, shipId));
   }
-  const [status] = await findStoredStatus(database, caller, {shipId});
+  const status = await findStoredStatus(database, caller, {shipId});
   if (!status) {
     throw createNotFoundError();
   }
