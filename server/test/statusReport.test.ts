@@ -1,3 +1,4 @@
+import {groupBy} from '@keelmark/core';
 import {parse as parseContentDisposition} from 'content-disposition';
 import {beforeAll, describe, expect, test} from 'vitest';
 
@@ -67,7 +68,7 @@ test('is unchanged by drafts, even for staff', async () => {
   const records = await createPublishedRecords();
   const expected = await fetchReportText(records.ship, true);
   const {visit} = await createDraftRecords(records);
-  await createRecommendation(records.ship, {visitId: visit.id, kind: 'memorandum', text: '长江'});
+  await createRecommendation(records.ship, {visitId: visit.id, kind: 'memorandum', text: 'เรือ'});
   expect(await fetchReportText(records.ship, true)).toBe(expected);
 });
 
@@ -85,30 +86,56 @@ test('is named after the ship, without the characters that file systems refuse',
   });
 });
 
-test.each([
-  ['长江 7', '[U+957F][U+6C5F] 7'],
-  ['نجم', '[U+0646][U+062C][U+0645]'],
-])('prints %s, which the font lacks, as code points with a note', async (name, expected) => {
-  const text = await fetchReportText(await createShip({name}));
-  expect(text).toContain(`Ship status report ${expected}`);
+test.each(['✠1A Tanker', '长江 7', '臺灣', 'さくら丸', '현대 1'])(
+  'prints the name %s in a fallback font',
+  async name => {
+    const text = await fetchReportText(await createShip({name}));
+    expect(removeWhiteSpace(text)).toContain(removeWhiteSpace(`Ship status report ${name} IMO`));
+  },
+);
+
+test('prints characters that no font has as code points, with a note', async () => {
+  const text = await fetchReportText(await createShip({name: 'เรือ'}));
+  expect(text).toContain('Ship status report [U+0E40][U+0E23][U+0E37][U+0E2D]');
   expect(text).toContain(GLYPH_NOTE);
 });
 
-test('prints the Maltese cross of a class notation as a plus', async () => {
-  const ship = await createShip();
-  await staff.patch(`/ships/${ship.id}/class`, {status: 'in_class', notation: '✠1A Tanker'});
-  expect(await fetchReportText(ship)).toContain('+1A Tanker');
+describe('right-to-left text', () => {
+  const TITLE_HEIGHT = 18;
+
+  /** The text runs of each line of the title, from left to right. */
+  async function fetchTitleLines(name) {
+    const ship = await createShip({name});
+    const [page] = await readPdfPages(await fetchFile(staff, `/ships/${ship.id}/status.pdf`));
+    const runs = page.filter(({height}) => height === TITLE_HEIGHT);
+    return [...groupBy(runs, ({y}) => Math.round(y)).values()].map(line =>
+      line.map(({text}) => text),
+    );
+  }
+
+  test('has its first word on the right, and numbers and brackets the right way round', async () => {
+    const [line] = await fetchTitleLines('نجم بحر (12)');
+    expect(line).toEqual(['(12)', 'بحر', 'نجم']);
+  });
+
+  test('continues at the right of the next line', async () => {
+    const words = ['نجم', 'بحر', 'سفينة', 'ميناء', 'جبل'].flatMap(word => Array(4).fill(word));
+    const lines = await fetchTitleLines(words.join(' '));
+    expect(lines.length).toBeGreaterThan(1);
+    expect(lines.flatMap(line => line.toReversed())).toEqual(words);
+  });
 });
 
 describe.each([
   ['prose', 'Crop and renew the wasted shell plating. '],
   ['one word', 'W'],
   ['many lines', 'a\r\n'],
-  ['missing glyphs', '长 b '],
+  ['Chinese', '长江，'],
+  ['missing glyphs', 'ก b '],
 ])('with 300 items and %s at the maximum length of each field', (_name, pattern) => {
   const generateText = length => ''.padEnd(length, pattern);
   const getExpectedText = length =>
-    removeWhiteSpace(generateText(length).replaceAll('长', '[U+957F]'));
+    removeWhiteSpace(generateText(length).replaceAll('ก', '[U+0E01]'));
   const itemCodes = Array.from({length: 300}, (_, index) => `M${index}`);
   let pages;
 

@@ -1,14 +1,9 @@
 import {splitIntoChunks, STATE_LABELS} from '@keelmark/core';
 import pdfmake from 'pdfmake';
-import type {
-  Content,
-  CustomTableLayout,
-  Size,
-  TableCell,
-  TDocumentDefinitions,
-} from 'pdfmake/interfaces';
+import type {Content, CustomTableLayout, TableCell, TDocumentDefinitions} from 'pdfmake/interfaces';
 
-import {FONT_PATHS} from './printableText';
+import {DEFAULT_FONT_FAMILY, FONT_FAMILIES} from './pdfFonts';
+import {BODY_FONT_SIZE, createText} from './pdfText';
 
 export const COLORS = {
   blue: '#0B5D8A',
@@ -33,9 +28,14 @@ const STATE_COLORS: Partial<Record<keyof typeof STATE_LABELS, string>> = {
 };
 
 /** The library drops an unbreakable row that is taller than a page. Text up to this length fits. */
-const MAX_UNBREAKABLE_TEXT_LENGTH = 1000;
+const MAX_UNBREAKABLE_TEXT_LENGTH = 500;
 
 const LINE_WIDTH = 0.5;
+const HEADING_WIDTH = 500;
+const FACT_LABEL_WIDTH = 76;
+const FACT_VALUE_WIDTH = 165.5;
+
+const FONT_PATHS = Object.values(FONT_FAMILIES).flatMap(family => Object.values(family));
 
 const TABLE_LAYOUT: CustomTableLayout = {
   hLineWidth: () => LINE_WIDTH,
@@ -52,14 +52,23 @@ export function createStateCell(state: keyof typeof STATE_LABELS): Content {
 }
 
 export function createHeading(text: string) {
-  return {text, fontSize: 12, bold: true, color: COLORS.blue, marginTop: 14, marginBottom: 3};
+  return {
+    ...createText(text, HEADING_WIDTH, {fontSize: 12, bold: true}),
+    color: COLORS.blue,
+    marginTop: 14,
+    marginBottom: 3,
+  };
 }
 
 interface TableSection {
   title: string;
-  columns: Record<string, Size>;
+  columns: Record<string, number>;
   rows: Cell[][];
   emptyText: string;
+}
+
+function createCell(cell: Cell | undefined, width: number): Content {
+  return typeof cell === 'string' ? createText(cell, width) : (cell ?? '–');
 }
 
 function isLongText(cell: Cell): boolean {
@@ -77,6 +86,7 @@ export function createTableSection({title, columns, rows, emptyText}: TableSecti
     };
   }
   const headings = Object.keys(columns);
+  const widths = Object.values(columns);
   const hasLongRows = rows.some(row => row.some(isLongText));
   const titleCell: TableCell = {
     ...createHeading(title),
@@ -90,11 +100,11 @@ export function createTableSection({title, columns, rows, emptyText}: TableSecti
       headerRows: 2,
       dontBreakRows: !hasLongRows,
       keepWithHeaderRows: hasLongRows ? 0 : 1,
-      widths: Object.values(columns),
+      widths,
       body: [
         [titleCell, ...headings.slice(1).map(() => '')],
         headings.map(text => ({text, bold: true, fillColor: COLORS.blueTint})),
-        ...rows.map(row => row.map(cell => cell ?? '–')),
+        ...rows.map(row => widths.map((width, index) => createCell(row[index], width))),
       ],
     },
   };
@@ -104,22 +114,23 @@ export function createTableSection({title, columns, rows, emptyText}: TableSecti
 export function createFactGrid(facts: Record<string, Cell>): Content {
   const cells = Object.entries(facts).flatMap(([label, value]): TableCell[] => [
     {text: label, color: COLORS.grey},
-    value ?? '–',
+    createCell(value, FACT_VALUE_WIDTH),
   ]);
   const body = splitIntoChunks(cells, 4).map(row => (row.length === 4 ? row : [...row, '', '']));
-  return {layout: TABLE_LAYOUT, table: {widths: [76, 165, 76, 166], body}};
+  const widths = [FACT_LABEL_WIDTH, FACT_VALUE_WIDTH, FACT_LABEL_WIDTH, FACT_VALUE_WIDTH];
+  return {layout: TABLE_LAYOUT, table: {widths, body}};
 }
 
 export function renderPdf(definition: TDocumentDefinitions): Promise<Buffer> {
   // The library keeps these settings globally, and reads them when a document is created.
-  pdfmake.setFonts({Roboto: FONT_PATHS});
+  pdfmake.setFonts(FONT_FAMILIES);
   pdfmake.setUrlAccessPolicy(() => false);
-  pdfmake.setLocalAccessPolicy(path => Object.values(FONT_PATHS).includes(path));
+  pdfmake.setLocalAccessPolicy(path => FONT_PATHS.includes(path));
   return pdfmake
     .createPdf({
       pageSize: 'A4',
       pageMargins: [40, 40, 40, 56],
-      defaultStyle: {fontSize: 8.5, color: COLORS.text},
+      defaultStyle: {font: DEFAULT_FONT_FAMILY, fontSize: BODY_FONT_SIZE, color: COLORS.text},
       ...definition,
     })
     .getBuffer();

@@ -1,29 +1,13 @@
-import {readFileSync} from 'node:fs';
-import {createRequire} from 'node:module';
-import {create as parseFont} from 'fontkit';
-
 import {toSingleLine} from './exportText';
-
-const require = createRequire(import.meta.url);
-
-/** Roboto covers the Latin, Greek and Cyrillic scripts. */
-export const FONT_PATHS = {
-  normal: require.resolve('pdfmake/fonts/Roboto/Roboto-Regular.ttf'),
-  bold: require.resolve('pdfmake/fonts/Roboto/Roboto-Medium.ttf'),
-};
-
-const font = parseFont(readFileSync(FONT_PATHS.normal));
+import {findFontFamily} from './pdfFonts';
 
 /** The library wraps a word in quadratic time, so longer words are split beforehand. */
 const LONG_WORD_PATTERN = /\S{200}(?=\S)/gu;
 
-/** The font lacks this mark of class notations, which plain text conventionally writes as a plus. */
-const MALTESE_CROSS_PATTERN = /✠/g;
-
-/** The library prints a character that the font lacks as a blank, so its code point is printed. */
+/** The library prints a character that no font has as a blank, so its code point is printed. */
 function escapeMissingGlyph(character: string): string {
   const codePoint = character.codePointAt(0) ?? 0;
-  return 'hasGlyphForCodePoint' in font && font.hasGlyphForCodePoint(codePoint)
+  return findFontFamily(character)
     ? character
     : `[U+${codePoint.toString(16).toUpperCase().padStart(4, '0')}]`;
 }
@@ -34,7 +18,6 @@ function toPrintableText(text: string, isMultiline: boolean): string {
     .join('\n')
     .replace(/\n{3,}/g, '\n\n')
     .normalize('NFC')
-    .replace(MALTESE_CROSS_PATTERN, '+')
     .replace(LONG_WORD_PATTERN, '$&\n')
     .replace(/\P{ASCII}/gu, escapeMissingGlyph);
 }
@@ -47,5 +30,5 @@ export function toPrintableRecords<Records>(records: Records): Records {
 }
 
 export function containsEscapedGlyph(content: unknown): boolean {
-  return /\[U\+[0-9A-F]{4,6}\]/.test(JSON.stringify(content));
+  return /U\+[0-9A-F]{4}/.test(JSON.stringify(content));
 }

@@ -11,6 +11,7 @@ import type {Content, DynamicContent} from 'pdfmake/interfaces';
 
 import {formatDay} from './exportText';
 import {COLORS, createFactGrid, createHeading, createStateCell, renderPdf} from './pdfLayout';
+import {createText} from './pdfText';
 import {containsEscapedGlyph, toPrintableRecords} from './printableText';
 import {
   createCertificateTable,
@@ -20,6 +21,8 @@ import {
   createSurveyTable,
 } from './statusReportTables';
 
+const TITLE_WIDTH = 459;
+const FOOTER_TEXT_WIDTH = 435;
 const MAX_FOOTER_NAME_LENGTH = 60;
 const ESCAPED_GLYPH_NOTE =
   'Characters that this report cannot print are shown by their Unicode numbers, as [U+…]. The Keelmark app shows the original text.';
@@ -43,7 +46,7 @@ function createMasthead({name, imoNumber}: Ship, options: ReportOptions): Conten
   };
   const titles: Content[] = [
     {text: 'Ship status report', fontSize: 10, bold: true, color: COLORS.blue},
-    {text: name, fontSize: 18, bold: true},
+    createText(name, TITLE_WIDTH, {fontSize: 18, bold: true}),
     {
       text: [
         `IMO ${imoNumber}`,
@@ -57,7 +60,7 @@ function createMasthead({name, imoNumber}: Ship, options: ReportOptions): Conten
   return {
     columns: [
       {width: 56, stack: [mark]},
-      {width: 459, stack: titles},
+      {width: TITLE_WIDTH, stack: titles},
     ],
   };
 }
@@ -107,7 +110,7 @@ function createFooter({name, imoNumber}: Ship, {createdOn}: ReportOptions): Dyna
     margin: [40, 18, 40, 0],
     color: COLORS.grey,
     columns: [
-      {width: 435, text},
+      {width: FOOTER_TEXT_WIDTH, ...createText(text, FOOTER_TEXT_WIDTH)},
       {width: 80, text: `Page ${pageNumber} of ${pageCount}`, alignment: 'right'},
     ],
   });

@@ -45,7 +45,7 @@ export function createCertificateTable({certificates}: ShipStatus, today: Calend
         formatDay(certificate.issueDate),
         formatOptionalDay(certificate.expiryDate),
         formatOptionalDay(certificate.lastEndorsedDate),
-        describeWindow(certificate),
+        describeWindow(certificate)?.split(/(?<=to) /) ?? null,
         [
           createStateCell(getCertificateState(certificate, today) ?? 'no_expiry'),
           isEndorsementMissed(certificate, today)
