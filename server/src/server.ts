@@ -1,6 +1,6 @@
 import type {FastifyServerOptions} from 'fastify';
 
-import {openDatabase} from './database/connection';
+import {openDatabase, runLongTask} from './database/connection';
 import {migrateDatabase} from './database/migrate';
 import {FileStore} from './files/fileStore';
 import {createApi} from './http/api';
@@ -63,7 +63,7 @@ export async function startServer(
     await services.fileStore
       .prepareTemporaryDirectory()
       .catch(createRethrower('Cannot use the directory named by FILES_DIR'));
-    await migrateDatabase(database);
+    await runLongTask(settings.DATABASE_URL, migrateDatabase);
     const sendMail = createSmtpSender(settings, api.log);
     await mailQueue.start(database, async job => {
       const message = await composeMail(database, job);

@@ -1,4 +1,4 @@
-import {openDatabase, type Database} from '../database/connection';
+import {runLongTask, type Database} from '../database/connection';
 import {migrateDatabase} from '../database/migrate';
 import {parseSettings, settingsSchema} from '../settings';
 
@@ -7,11 +7,8 @@ export async function runOnDatabase<Result>(
   task: (database: Database) => Promise<Result>,
 ): Promise<Result> {
   const {DATABASE_URL} = parseSettings(settingsSchema.pick({DATABASE_URL: true}));
-  const database = openDatabase(DATABASE_URL);
-  try {
+  return runLongTask(DATABASE_URL, async database => {
     await migrateDatabase(database);
-    return await task(database);
-  } finally {
-    await database.destroy();
-  }
+    return task(database);
+  });
 }

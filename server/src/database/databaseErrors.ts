@@ -37,6 +37,11 @@ export function isForeignKeyViolation(error: unknown): error is pg.DatabaseError
   return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;
 }
 
+/** The driver's `query_timeout` has passed. It reports that only through this message. */
+export function isReplyTimeout(error: Error): boolean {
+  return error.message === 'Query read timeout';
+}
+
 /** A request uses no other socket, so any network error concerns the database. */
 export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
   const {code = '', syscall, message} = error;
@@ -44,7 +49,8 @@ export function isDatabaseUnavailable(error: NodeJS.ErrnoException): boolean {
     ? TRANSIENT_STATE.test(code)
     : syscall === 'connect' ||
         NETWORK_ERROR_CODES.includes(code) ||
-        CONNECTION_MESSAGE.test(message);
+        CONNECTION_MESSAGE.test(message) ||
+        isReplyTimeout(error);
 }
 
 /** Translates a constraint violation that the caller's input caused; null for any other error. */

@@ -29,7 +29,7 @@ export function translateError(error: FastifyError): ApiError {
     return new ApiError(CLIENT_ERROR_CODES[error.statusCode] ?? 'invalid', error.message);
   }
   if (isDatabaseUnavailable(error)) {
-    return new ApiError('unavailable', 'The database is unavailable. Try again shortly');
+    return new ApiError('unavailable', 'The database is busy or unavailable. Try again shortly');
   }
   if ('syscall' in error) {
     return new ApiError('unavailable', 'File storage is unavailable. Try again shortly');

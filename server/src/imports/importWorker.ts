@@ -3,7 +3,7 @@ import {readFile} from 'node:fs/promises';
 import type {ImportLayout, ImportResult} from '@keelmark/core';
 import type {FastifyError} from 'fastify';
 
-import {openDatabase} from '../database/connection';
+import {LONG_TASK_POOL, openDatabase} from '../database/connection';
 import {translateError} from '../http/errorHandler';
 import {importFile, inspectFile} from './importer';
 import type {ImportJob, ImportJobReply} from './importProcess';
@@ -18,7 +18,7 @@ async function runJob(job: ImportJob): Promise<ImportLayout | ImportResult> {
   if (job.action === 'inspect') {
     return inspectFile(content, options.kind);
   }
-  const database = openDatabase(job.databaseUrl);
+  const database = openDatabase(job.databaseUrl, LONG_TASK_POOL);
   if (!progressId) {
     return importFile(database, {content, options, actorId});
   }

@@ -1,8 +1,9 @@
 import type {FastifyBaseLogger} from 'fastify';
 import {CompiledQuery} from 'kysely';
+import type pg from 'pg';
 import PgBoss from 'pg-boss';
 
-import type {Database} from '../database/connection';
+import {createPool, REQUEST_POOL, type Database} from '../database/connection';
 import {acquireTransactionLock} from '../database/expressions';
 import type {CodePurpose} from '../database/tables';
 import {startMailWorker} from './mailWorker';
@@ -22,6 +23,7 @@ const RETENTION_MINUTES = 30 * 24 * 60;
 
 /** A queue in PostgreSQL that retries each job until it is delivered, for up to 30 days. */
 export class MailQueue {
+  private readonly pool: pg.Pool;
   private readonly boss: PgBoss;
   private stopWorker?: () => Promise<void>;
 
@@ -29,7 +31,12 @@ export class MailQueue {
     databaseUrl: string,
     private readonly logger: FastifyBaseLogger,
   ) {
-    this.boss = new PgBoss({connectionString: databaseUrl, max: 2, schedule: false});
+    // The library's own pool has no timeouts, so one lost connection would stop all mail.
+    this.pool = createPool(databaseUrl, {...REQUEST_POOL, size: 2});
+    this.boss = new PgBoss({
+      db: {executeSql: (text, values) => this.pool.query(text, values)},
+      schedule: false,
+    });
     this.boss.on('error', error => logger.error(`Mail queue failed: ${error.message}`));
   }
 
@@ -64,5 +71,8 @@ export class MailQueue {
   async stop(): Promise<void> {
     await this.stopWorker?.();
     await this.boss.stop();
+    if (!this.pool.ending) {
+      await this.pool.end();
+    }
   }
 }

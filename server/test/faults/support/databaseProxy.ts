@@ -5,7 +5,7 @@ import pg from 'pg';
 
 import {LOOPBACK_HOST} from '../../../../dev/support/ports';
 
-/** Starts a TCP proxy to the database at `databaseUrl`, whose connections a test can cut. */
+/** Starts a TCP proxy to the database at `databaseUrl`, whose connections a test can cut or stall. */
 export async function startDatabaseProxy(databaseUrl) {
   const {host, port} = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? {path: `${host}/.s.PGSQL.${port}`} : {host, port};
@@ -17,8 +17,12 @@ export async function startDatabaseProxy(databaseUrl) {
       socket.resetAndDestroy();
       return;
     }
-    sockets.add(socket);
-    pipeline(socket, connect({...target, noDelay: true}), socket, () => sockets.delete(socket));
+    const databaseSocket = connect({...target, noDelay: true});
+    sockets.add(socket).add(databaseSocket);
+    pipeline(socket, databaseSocket, socket, () => {
+      sockets.delete(socket);
+      sockets.delete(databaseSocket);
+    });
   });
   await once(proxy.listen(0, LOOPBACK_HOST), 'listening');
 
@@ -33,6 +37,10 @@ export async function startDatabaseProxy(databaseUrl) {
     cutConnections() {
       isCut = true;
       sockets.forEach(socket => socket.destroy());
+    },
+    /** Stops forwarding on every open connection, without closing either end. New ones work. */
+    stallConnections() {
+      sockets.forEach(socket => socket.unpipe());
     },
     restoreConnections() {
       isCut = false;
