@@ -7,6 +7,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 
 import {ToastHost} from '@components/Toast/ToastHost';
 import {SessionService, SessionServiceContext} from '@domain/session/sessionService';
+import {useConnectivityMonitor} from '@domain/session/useCases/useConnectivityMonitor';
 import {useAppLifecycle} from '@hooks/useAppLifecycle';
 import {i18n} from '@i18n/i18n';
 import type {Device} from '@infra/device/device';
@@ -18,6 +19,12 @@ interface AppProps {
   device: Device;
   /** The API's base URL, with no trailing slash. */
   apiUrl: string;
+}
+
+/** A separate component, so that a change of connection does not render the navigators again. */
+function ConnectivityMonitor() {
+  useConnectivityMonitor();
+  return null;
 }
 
 export function App({device, apiUrl}: AppProps) {
@@ -32,6 +39,7 @@ export function App({device, apiUrl}: AppProps) {
           <I18nextProvider i18n={i18n}>
             <DeviceContext value={device}>
               <SessionServiceContext value={sessionService}>
+                <ConnectivityMonitor />
                 <Router />
                 <ToastHost />
               </SessionServiceContext>

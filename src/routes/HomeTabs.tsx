@@ -1,16 +1,15 @@
-import {COMPANY_ROLES, getShipState} from '@keelmark/core';
+import {COMPANY_ROLES} from '@keelmark/core';
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 
 import type {IconName} from '@components/Icon/Icon';
 import {TabBar} from '@components/TabBar/TabBar';
-import {useFleet} from '@domain/fleet/useCases/useFleet';
+import {useOverdueShipCount} from '@domain/fleet/useCases/useOverdueShipCount';
 import {useHasRole} from '@domain/session/useCases/useProfile';
 import {AdminHomeScreen} from '@screens/admin/AdminHomeScreen/AdminHomeScreen';
 import {DueDatesScreen} from '@screens/fleet/DueDatesScreen/DueDatesScreen';
 import {FleetScreen} from '@screens/fleet/FleetScreen/FleetScreen';
 import {SettingsScreen} from '@screens/settings/SettingsScreen/SettingsScreen';
-import {useToday} from '@store/clockStore';
 
 import type {HomeTabRoutes} from './routeTypes';
 
@@ -25,12 +24,9 @@ const ICONS: Record<keyof HomeTabRoutes, IconName> = {
 
 export function HomeTabs() {
   const {t} = useTranslation();
-  const today = useToday();
   const hasDueTable = useHasRole(COMPANY_ROLES);
   const isStaff = useHasRole(['staff']);
-  const overdueCount = useFleet().data?.filter(
-    ship => getShipState(ship, today) === 'overdue',
-  ).length;
+  const overdueCount = useOverdueShipCount();
 
   return (
     <Tabs.Navigator

@@ -5,7 +5,6 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 
 import {CrashFallback} from '@components/CrashFallback/CrashFallback';
-import {useConnectivityMonitor} from '@domain/session/useCases/useConnectivityMonitor';
 import {ProfileContext} from '@domain/session/useCases/useProfile';
 import {AccountContext} from '@infra/account';
 import {NotAuthorisedScreen} from '@screens/auth/NotAuthorisedScreen/NotAuthorisedScreen';
@@ -31,12 +30,11 @@ export function Router() {
   const {t} = useTranslation();
   const account = useSessionStore(state => state.account);
   const profile = useSessionStore(state => state.profile);
-  const containerProps = usePendingLink(Boolean(account && profile?.role));
-  useConnectivityMonitor();
+  const navigationRef = usePendingLink(Boolean(account && profile?.role));
 
   return (
     <NavigationContainer
-      {...containerProps}
+      ref={navigationRef}
       theme={useNavigationTheme()}
       linking={account ? SIGNED_IN_LINKS : SIGNED_OUT_LINKS}
       documentTitle={{formatter: () => t('common.appName')}}

@@ -4,7 +4,7 @@ import {
   getStateFromPath,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 
 import {useDevice} from '@infra/device/deviceContext';
 import {setPendingLink, useSessionStore} from '@store/sessionStore';
@@ -14,13 +14,12 @@ import type {AllRoutes} from './routeTypes';
 
 /**
  * Holds the target of a link, a notification or an expired session until `canNavigate`, then opens
- * it. Returns the props for the navigation container.
+ * it. Returns the ref for the navigation container.
  */
 export function usePendingLink(canNavigate: boolean) {
   const {notifications} = useDevice();
   const navigationRef = useNavigationContainerRef<AllRoutes>();
   const pendingLink = useSessionStore(state => state.pendingLink);
-  const [isReady, setIsReady] = useState(false);
 
   useEffect(() => notifications.subscribeToTaps(setPendingLink), [notifications]);
 
@@ -37,16 +36,23 @@ export function usePendingLink(canNavigate: boolean) {
   );
 
   useEffect(() => {
-    if (pendingLink === null || !canNavigate || !isReady) {
-      return;
+    if (pendingLink === null || !canNavigate) {
+      return undefined;
     }
-    setPendingLink(null);
-    const state = getStateFromPath(pendingLink, SIGNED_IN_LINKS.config);
-    const action = state && getActionFromState(state, SIGNED_IN_LINKS.config);
-    if (action) {
-      navigationRef.dispatch(action);
+    const openLink = () => {
+      setPendingLink(null);
+      const state = getStateFromPath(pendingLink, SIGNED_IN_LINKS.config);
+      const action = state && getActionFromState(state, SIGNED_IN_LINKS.config);
+      if (action) {
+        navigationRef.dispatch(action);
+      }
+    };
+    if (!navigationRef.isReady()) {
+      return navigationRef.addListener('ready', openLink);
     }
-  }, [pendingLink, canNavigate, isReady, navigationRef]);
+    openLink();
+    return undefined;
+  }, [pendingLink, canNavigate, navigationRef]);
 
-  return {ref: navigationRef, onReady: () => setIsReady(true)};
+  return navigationRef;
 }

@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
-import {useEffect, useRef, useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {useCallback, useEffect, useRef} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, type LayoutRectangle} from 'react-native';
 
 import {CARD_SHADOW, useTheme} from '@theme/theme';
 
@@ -15,12 +15,24 @@ export function TabBar({state, descriptors, navigation, insets, icons}: TabBarPr
   const {spacing} = useTheme();
   const {width} = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const [tabCentres, setTabCentres] = useState<Record<number, number>>({});
-  const activeCentre = tabCentres[state.index] ?? 0;
+  const tabCentresRef = useRef<number[]>([]);
+  const activeIndex = state.index;
 
-  useEffect(() => {
-    scrollRef.current?.scrollTo({x: Math.max(0, activeCentre - width / 2)});
-  }, [activeCentre, width]);
+  const scrollToActiveTab = useCallback(
+    (options: {animated: boolean}) => {
+      const centre = tabCentresRef.current[activeIndex] ?? 0;
+      scrollRef.current?.scrollTo({...options, x: Math.max(0, centre - width / 2)});
+    },
+    [activeIndex, width],
+  );
+  useEffect(() => scrollToActiveTab({animated: true}), [scrollToActiveTab]);
+
+  function handleTabLayout(index: number, layout: LayoutRectangle) {
+    tabCentresRef.current[index] = layout.x + layout.width / 2;
+    if (index === activeIndex) {
+      scrollToActiveTab({animated: false});
+    }
+  }
 
   return (
     <Box
@@ -51,11 +63,9 @@ export function TabBar({state, descriptors, navigation, insets, icons}: TabBarPr
                 label={title}
                 icon={icons[route.name] ?? 'circle'}
                 badgeCount={Number(tabBarBadge)}
-                isActive={state.index === index}
+                isActive={index === activeIndex}
                 onPress={() => navigation.navigate(route.name)}
-                onLayout={({nativeEvent: {layout}}) =>
-                  setTabCentres(centres => ({...centres, [index]: layout.x + layout.width / 2}))
-                }
+                onLayout={({nativeEvent: {layout}}) => handleTabLayout(index, layout)}
               />
             );
           })}

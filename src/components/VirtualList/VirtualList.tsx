@@ -3,6 +3,7 @@ import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import {
   createContext,
   use,
+  useDeferredValue,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -43,6 +44,9 @@ export function VirtualList<Item>({
   // the view. So such a list ends shortly after the rows last in view, which keeps its position.
   const rowLimit = isFocused ? Infinity : (viewedStepCount + 1) * ROW_COUNT_STEP;
   const rows = useMemo(() => data.slice(0, rowLimit), [data, rowLimit]);
+  // Rows outside the view are left out of the first frame.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+
   const rowCountRef = useRef(0);
   useLayoutEffect(() => {
     rowCountRef.current = rows.length;
@@ -55,7 +59,7 @@ export function VirtualList<Item>({
         data={rows}
         tabIndex={0}
         CellRendererComponent={Cell}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_NO_POSITION}
         onEndReached={isFocused ? onEndReached : undefined}

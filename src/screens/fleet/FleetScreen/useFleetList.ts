@@ -45,7 +45,7 @@ function useShipOpener() {
   );
 }
 
-export function useFleetScreen() {
+export function useFleetList() {
   const navigation = useNavigation();
   const profile = useProfile();
   const today = useToday();
