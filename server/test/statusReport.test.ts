@@ -4,7 +4,7 @@ import {beforeAll, describe, expect, test} from 'vitest';
 
 import {renderStatusReport} from '../src/exports/statusReport';
 import {listReportRows} from './support/deadlineReaders';
-import {createRecommendation, createShip} from './support/factories';
+import {createRecommendation, createShip, createSurvey} from './support/factories';
 import {
   fetchFile,
   HOSTILE_SHIP_NAME,
@@ -69,6 +69,7 @@ test('is unchanged by drafts, even for staff', async () => {
   const expected = await fetchReportText(records.ship, true);
   const {visit} = await createDraftRecords(records);
   await createRecommendation(records.ship, {visitId: visit.id, kind: 'memorandum', text: 'เรือ'});
+  await createSurvey(records.ship, {visitId: visit.id});
   expect(await fetchReportText(records.ship, true)).toBe(expected);
 });
 

@@ -67,13 +67,15 @@ export function createSurveyTable({periodicalSurveys}: ShipStatus, today: Calend
       Window: 126,
       State: STATE_WIDTH,
     },
-    rows: periodicalSurveys.map(survey => [
-      survey.name,
-      formatOptionalDay(survey.lastDate),
-      formatOptionalDay(survey.dueDate),
-      describeWindow(survey),
-      createDueStateCell(survey, today),
-    ]),
+    rows: periodicalSurveys
+      .filter(({draft}) => !draft)
+      .map(survey => [
+        survey.name,
+        formatOptionalDay(survey.lastDate),
+        formatOptionalDay(survey.dueDate),
+        describeWindow(survey),
+        createDueStateCell(survey, today),
+      ]),
   });
 }
 
