@@ -1,10 +1,13 @@
 import {expect, test} from 'vitest';
 
+import {rebuildChangedShips, writeRecords} from '../src/records/writeRecords';
 import {fetchShipStatus} from '../src/ships/shipQueries';
+import {waitForBlockedBackend} from './faults/support/servers';
 import {
   createCertificate,
   createCompanyClient,
   createDocument,
+  createShip,
   publishVisit,
   unpublishVisit,
 } from './support/factories';
@@ -51,6 +54,22 @@ test.each(Object.entries(CHANGES))(
     expect(await owner.get(`/ships/${shipId}/status`)).toEqual(expected);
   },
 );
+
+test('a stored status has the name that its owner got during the sale', async () => {
+  const ship = await createShip();
+  const owner = await createCompanyClient([ship]);
+  let renaming;
+  await writeRecords(backend.server.services, {actorId: null, shipIds: [ship.id]}, async writer => {
+    await writer.updateRecord('ship', ship, {ownerCompanyId: owner.companyId});
+    await rebuildChangedShips(writer);
+    renaming = staff.patch(`/companies/${owner.companyId}`, {name: 'New Name'});
+    await Promise.race([renaming, waitForBlockedBackend()]);
+  });
+  await renaming;
+
+  const status = await owner.get(`/ships/${ship.id}/status`);
+  expect(status.ship.ownerCompanyName).toBe('New Name');
+});
 
 test.each([
   ['br, gzip', 'gzip'],

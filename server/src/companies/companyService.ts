@@ -15,6 +15,26 @@ export function listCompanies(database: Database, query: SearchQuery): Promise<P
   return fetchPage(companies, {keys: [[sql`lower(name)`, 'text']], direction: 'asc'}, query);
 }
 
+/** A ship's particulars include the names of its owner and manager. */
+async function markCompanyShipsChanged(writer: RecordWriter, companyId: string): Promise<void> {
+  const {transaction} = writer;
+  // Unlike `lockRecords`, this lock waits for a write that is assigning a ship to the company.
+  await transaction
+    .selectFrom('companies')
+    .select('id')
+    .where('id', '=', companyId)
+    .forUpdate()
+    .execute();
+  const ships = await transaction
+    .selectFrom('ships')
+    .select('id')
+    .where(eb => eb.or({ownerCompanyId: companyId, managerCompanyId: companyId}))
+    .execute();
+  const shipIds = ships.map(({id}) => id);
+  await writer.lockRecords('ship', shipIds);
+  shipIds.forEach(shipId => writer.changedShipIds.add(shipId));
+}
+
 export async function updateCompany(
   writer: RecordWriter,
   company: StoredRecord<'company'>,
@@ -22,15 +42,7 @@ export async function updateCompany(
 ) {
   const updated = await writer.updateRecord('company', company, input);
   if (updated.name !== company.name) {
-    // A ship's particulars include the names of its owner and manager.
-    const ships = await writer.transaction
-      .selectFrom('ships')
-      .select('id')
-      .where(eb => eb.or({ownerCompanyId: company.id, managerCompanyId: company.id}))
-      .execute();
-    const shipIds = ships.map(({id}) => id);
-    await writer.lockRecords('ship', shipIds);
-    shipIds.forEach(shipId => writer.changedShipIds.add(shipId));
+    await markCompanyShipsChanged(writer, company.id);
   }
   return updated;
 }
