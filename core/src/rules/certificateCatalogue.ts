@@ -68,6 +68,14 @@ export const CERTIFICATE_CATALOGUE: readonly CatalogueEntry[] = [
 /** The kinds of survey whose window is also their certificate's endorsement window. */
 export const ENDORSING_CYCLE_KINDS: readonly CycleKind[] = ['annual', 'audit_intermediate'];
 
-export function findCatalogueEntry(title: string): CatalogueEntry | undefined {
-  return CERTIFICATE_CATALOGUE.find(entry => entry.title === title);
+const ENTRIES_BY_NAME = new Map(
+  CERTIFICATE_CATALOGUE.flatMap(entry => [
+    [entry.title.toLowerCase(), entry],
+    [entry.shortName.toLowerCase(), entry],
+  ]),
+);
+
+/** Finds the entry whose title or short name is `name`, regardless of case. */
+export function findCatalogueEntry(name: string): CatalogueEntry | undefined {
+  return ENTRIES_BY_NAME.get(name.toLowerCase());
 }

@@ -1,6 +1,6 @@
 import {
-  CERTIFICATE_CATALOGUE,
   createCertificateSchema,
+  findCatalogueEntry,
   groupBy,
   isCurrentCertificate,
 } from '@keelmark/core';
@@ -24,13 +24,6 @@ const RULES: ShipRecordRules<'certificate'> = {
   trackedFields: ['kind', 'expiryDate', 'lastEndorsedDate', 'windowStart', 'windowEnd', 'status'],
   defaults: {status: 'valid'},
 };
-
-const CATALOGUE_KINDS = new Map(
-  CERTIFICATE_CATALOGUE.flatMap(({title, shortName, kind}) => [
-    [normalizeName(title), kind],
-    [normalizeName(shortName), kind],
-  ]),
-);
 
 function compareIssueDates(left: {issueDate?: unknown}, right: {issueDate?: unknown}): number {
   const [leftDate, rightDate] = [String(left.issueDate), String(right.issueDate)];
@@ -64,8 +57,15 @@ class CertificateSeries {
     const closest =
       this.stored.find(stored => stored.issueDate === (values.issueDate ?? issueDate)) ??
       this.stored.at(-1);
-    const kind = closest?.kind ?? CATALOGUE_KINDS.get(normalizeName(values.title ?? ''));
-    return {...(issueDate && {issueDate}), ...(kind && {kind}), ...values};
+    const kind =
+      values.kind ?? closest?.kind ?? findCatalogueEntry(normalizeName(values.title ?? ''))?.kind;
+    if (!kind) {
+      throw new RowError(
+        'kind',
+        'This is not a standard title, so say whether it is class or statutory: in a column, or as one value for every row',
+      );
+    }
+    return {...(issueDate && {issueDate}), kind, ...values};
   }
 
   /** Links a new certificate into the series, so that only the latest one is a deadline. */

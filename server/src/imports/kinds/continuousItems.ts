@@ -22,7 +22,11 @@ export const importContinuousItems: BatchImporter = async (context, rows) => {
     'periodical_survey',
     isAnyOf('shipId', listShipIds(context, rows)),
   );
-  const getSurveyId = createReferenceResolver(surveys, 'surveyName', 'periodical survey');
+  const getSurveyId = createReferenceResolver(
+    surveys.filter(({draft}) => !draft),
+    'surveyName',
+    'periodical survey',
+  );
 
   const plans = await planShipRecords(context, rows, RULES, shipId => ({
     completeValues: ({surveyName = '', ...values}) => ({
