@@ -134,3 +134,45 @@ test('a renewal gives next dates to an operation that was entered before it', as
     {description: 'Special survey', nextDueDate: '2029-06-15'},
   ]);
 });
+
+test('a certificate first issued in a visit brings its surveys as drafts', async ({
+  page,
+  stack,
+}) => {
+  const visit = await createDraftVisit(stack, ship, {date: '2024-06-01'});
+  await openConsole(page, `/ships/${ship.id}/visits/${visit.id}`);
+  await getButton(page, 'Add certificate').click();
+
+  await chooseBySearch(page, 'Start from a standard certificate', 'Load Line');
+  await saveForm(page);
+
+  await expect(getRow(page, /Load Line \w+ survey/)).toHaveText([
+    /annual.*2025.*Draft/,
+    /renewal.*2029.*Draft/,
+  ]);
+});
+
+test('a renewal credits and takes over an unlinked survey that the user chooses', async ({
+  page,
+  stack,
+  factory,
+}) => {
+  await createClassSurveys(factory, '2024-06-15', []);
+  const survey = await factory.createSurvey(ship, {name: 'SS Hull', dueDate: '2024-06-15'});
+  const visit = await createDraftVisit(stack, ship);
+  await openConsole(page, `/ships/${ship.id}/visits/${visit.id}`);
+  await getButton(page, 'Add certificate').click();
+  await chooseBySearch(page, 'Replaces', 'Certificate of Class');
+
+  await chooseBySearch(page, 'Choose a survey', 'SS Hull');
+  await saveForm(page);
+  await publishVisit(page);
+
+  const {certificates} = await fetchStatus(stack, ship);
+  expect(await stack.staff.get(`/periodical-surveys/${survey.id}`)).toMatchObject({
+    lastDate: visit.date,
+    dueDate: '2029-06-15',
+    cycleKind: 'renewal',
+    certificateId: certificates.find(({replacesId}) => replacesId).id,
+  });
+});

@@ -12,7 +12,7 @@ test('a missing company is added without leaving the invitation', async ({page})
   await getButton(page, 'New company').click();
   await fillFields(page, {Name: 'Petrel Lines'});
   await saveForm(page);
-  await chooseBySearch(page, 'Company', 'Petrel Lines');
+  await expect(getButton(page, 'Company: Petrel Lines')).toBeVisible();
   await getButton(page, 'Send invitation').click();
 
   await expect(getText(page, 'Invitation sent')).toBeVisible();

@@ -99,6 +99,13 @@ test.describe('with an annual survey', () => {
     await expect(getText(page, /^Annual survey is completed with no next date/)).toBeVisible();
   });
 
+  test('the preview points out a survey that stays overdue', async ({page}) => {
+    await openConsole(page, `${visitPath}/publish`);
+
+    await expect(getText(page, /will still be overdue/)).toBeVisible();
+    await expect(getText(page, 'Annual survey')).toBeVisible();
+  });
+
   test('a stale preview is refused and replaced', async ({page, stack}) => {
     const operation = await addOperation(stack);
     await openConsole(page, `${visitPath}/publish`);

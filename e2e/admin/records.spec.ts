@@ -160,17 +160,17 @@ test('a change of class status needs a reason, and stores it', async ({page, sta
   ]);
 });
 
-test('a checklist starts from earlier questions, without their answers', async ({
+test('a checklist starts from the questions of another ship, without their answers', async ({
   page,
   stack,
   factory,
 }) => {
-  await factory.createPublishedVisit(ship);
+  await factory.createPublishedVisit(await factory.createShip({name: 'Kittiwake'}));
   const visit = await createDraftVisit(stack, ship);
   await openConsole(page, `/ships/${ship.id}/visits/${visit.id}`);
   await getButton(page, 'Add checklist').click();
 
-  await chooseBySearch(page, 'Start from an earlier checklist', 'Hull checklist');
+  await chooseBySearch(page, 'Start from an earlier checklist', 'Kittiwake');
 
   await expectFields(page, {'Question 1': 'Are the hatch covers weathertight?'});
   await expect(page.getByRole('radio', {checked: true})).toHaveCount(0);

@@ -55,13 +55,14 @@ export type AdminRoutes = {
   ShipAccess: {shipId: string};
   VisitEditor: {shipId: string; visitId: string};
   PublishVisit: {shipId: string; visitId: string};
-  CompanyForm: FormParams | undefined;
-  UserForm: FormParams | undefined;
+  /** With `returnTo`, that form receives the new company as its `companyId`. */
+  CompanyForm: (FormParams & {returnTo?: 'UserForm'}) | undefined;
+  UserForm: (FormParams & {companyId?: string}) | undefined;
   ShipForm: FormParams | undefined;
   GrantForm: Partial<ShipFormParams & {companyId: string}> | undefined;
   ClassForm: {shipId: string};
   CertificateForm: ShipFormParams & {visitId?: string; replacesId?: string};
-  SurveyForm: ShipFormParams;
+  SurveyForm: ShipFormParams & {visitId?: string};
   ItemForm: ShipFormParams;
   RecommendationForm: ShipFormParams & {visitId?: string};
   VisitForm: ShipFormParams;

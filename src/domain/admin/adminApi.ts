@@ -2,6 +2,7 @@ import {
   auditEntrySchema,
   certificateSchema,
   checklistSchema,
+  checklistSummarySchema,
   classRecordSchema,
   COLLECTION_PATHS,
   companySchema,
@@ -58,6 +59,7 @@ export const ADMIN_LISTS = {
   users: {path: '/users', schema: createPageSchema(userSchema)},
   grants: {path: '/grants', schema: createPageSchema(grantSchema)},
   drafts: {path: '/surveys/drafts', schema: createPageSchema(draftVisitSchema)},
+  checklists: {path: '/checklists', schema: createPageSchema(checklistSummarySchema)},
   changes: {path: '/audit', schema: createPageSchema(auditEntrySchema)},
   lookups: {path: '/lookups', schema: createPageSchema(lookupEntrySchema)},
 };

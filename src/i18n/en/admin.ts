@@ -31,6 +31,7 @@ export const admin = {
   deleted: 'Deleted',
   empty: 'Nothing here yet',
   emptyHint: 'Use the + button to add the first {{entity}}.',
+  importRegister: 'Import a register',
   liveOnSave: 'Everyone with access to this ship sees this as soon as you save.',
   draftOnSave: 'This stays a draft until its survey is published.',
   conflict: {
@@ -116,8 +117,13 @@ export const admin = {
     addSurveys: 'Also add its surveys',
     moveSurveys: 'Also set the next dates of its surveys',
     creditSurveys: 'Also record as completed in this survey',
-    surveysLater:
-      'Once the survey is published, open this certificate again to add the periodical surveys that the ship lacks.',
+    noLinkedSurveys:
+      'No survey is linked to the old certificate. Choose those that belong to it, or they stay due.',
+    linkSurvey: 'Choose a survey',
+    cycleOf: 'Survey cycle of {{name}}',
+    notLinked: 'Not part of this certificate',
+    linkHint:
+      'Saving links the chosen surveys to the old certificate at once. Their dates move only when you publish.',
   },
   survey: {
     dueHint: 'The last day on which it may be completed.',
@@ -136,11 +142,12 @@ export const admin = {
     operationCount_one: '{{count, number}} operation',
     operationCount_other: '{{count, number}} operations',
     certificates: 'New certificates',
+    surveys: 'New periodical surveys',
     recommendations: 'New recommendations',
     checklists: 'Checklists',
     documents: 'Documents',
     deleteMessage:
-      'Its operations, new certificates, recommendations, checklists and documents are deleted with it. This cannot be undone.',
+      'Its operations, new certificates, periodical surveys, recommendations, checklists and documents are deleted with it. This cannot be undone.',
   },
   operation: {
     target: 'Survey, item or recommendation',
@@ -150,6 +157,7 @@ export const admin = {
   },
   checklist: {
     template: 'Start from an earlier checklist',
+    search: 'Search title, ship or port',
     questionNumber: 'Question {{position, number}}',
     addQuestion: 'Add question',
     removeQuestion: 'Remove question {{position, number}}',
@@ -176,6 +184,11 @@ export const admin = {
     changes: 'Changes to the ship’s records',
     noChanges: 'No existing dates or statuses change.',
     released: 'Becomes visible',
+    remaining: 'Still due after publishing',
+    remainingCount_one:
+      '{{count, number}} item will still be overdue, in window or due soon. It is listed below.',
+    remainingCount_other:
+      '{{count, number}} items will still be overdue, in window or due soon. They are listed below.',
     replaces: 'replaces {{label}}',
     warning: {
       no_next_date: '{{label}} is completed with no next date, so it will no longer fall due.',

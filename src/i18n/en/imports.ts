@@ -41,6 +41,7 @@ export const imports = {
   options: 'Options',
   grantAccess: 'Give owners and managers access',
   grantAccessHint: 'Each row’s companies can then see that ship. No e-mail is sent.',
+  noAccess: 'Owners and managers will not see the new ships.',
   overwrite: 'Overwrite conflicts',
   overwriteHint: 'The file wins over what staff or publishing changed since the last import.',
   dateOrder: {

@@ -2,8 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '@components/ListRow/ListRow';
+import {useAdminSearch} from '@domain/admin/useCases/useAdminList';
+import {selectResource} from '@infra/resourceState';
 
-import {useDirectorySearch, type DirectoryEntity} from '../shared/directory';
+import {DIRECTORY_ENDPOINTS, toChoice, type DirectoryEntity} from '../shared/directory';
 import {DESTINATION_ICONS} from './destinations';
 import {PreviewCard} from './PreviewCard';
 
@@ -12,6 +14,7 @@ const LIST_ROUTES = {ship: 'AdminShips', company: 'AdminCompanies', user: 'Admin
 export function SearchResults({entity, searchText}: {entity: DirectoryEntity; searchText: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const records = useAdminSearch(DIRECTORY_ENDPOINTS[entity], searchText);
   const listRoute = LIST_ROUTES[entity];
   const openRecord = {
     ship: (shipId: string) => navigation.navigate('AdminShip', {shipId}),
@@ -23,7 +26,7 @@ export function SearchResults({entity, searchText}: {entity: DirectoryEntity; se
     <PreviewCard
       icon={DESTINATION_ICONS[listRoute]}
       title={t(`admin.lists.${listRoute}`)}
-      resource={useDirectorySearch(entity, searchText)}
+      resource={selectResource(records, items => items.map(toChoice))}
       emptyMessage={t('common.noMatches')}
       renderRow={({id, label, detail}) => (
         <ListRow key={id} title={label} subtitle={detail} onPress={() => openRecord(id)} />

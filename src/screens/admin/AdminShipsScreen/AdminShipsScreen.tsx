@@ -43,6 +43,7 @@ export function AdminShipsScreen() {
         {title: t('admin.ship.class'), flex: 2, renderCell: renderClass},
         {title: t('fleet.due.state'), flex: 2, renderCell: renderState},
       ]}
+      emptyAction={{label: t('admin.importRegister'), onPress: () => navigation.navigate('Import')}}
       onAdd={() => navigation.navigate('ShipForm')}
       onPressRow={({id}) => navigation.navigate('AdminShip', {shipId: id})}
     />

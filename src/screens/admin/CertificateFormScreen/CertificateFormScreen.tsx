@@ -8,16 +8,16 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/Button/Button';
-import {Notice} from '@components/Notice/Notice';
+import {SearchableChoiceList} from '@components/ChoiceField/ChoiceList';
 import {Row} from '@components/Row/Row';
 import type {RouteProps} from '@routes/routeTypes';
 
+import {ChoiceButton} from '../forms/ChoiceButton';
 import {CertificateInput} from '../forms/choiceInputs';
 import {DateInput, OptionInput, StringInput} from '../forms/inputs';
 import {EarlyExpiryNotice, VisibilityNotice} from '../forms/notices';
 import {RecordFormScreen} from '../forms/RecordFormScreen';
 import {ShipRecordLoader, type ShipFormProps} from '../forms/RecordLoader';
-import {TemplateButton} from '../forms/TemplateButton';
 import {SurveyOffers} from './SurveyOffers';
 import {useCertificateForm} from './useCertificateForm';
 
@@ -74,9 +74,12 @@ function CertificateForm(props: ShipFormProps<'certificate'> & {replacesId: stri
       {record ? (
         <CertificateActions certificate={record} />
       ) : (
-        <TemplateButton
+        <ChoiceButton
+          icon="auto-fix"
           label={t('admin.certificate.catalogue')}
-          choices={CATALOGUE_CHOICES}
+          renderChoices={choose => (
+            <SearchableChoiceList choices={CATALOGUE_CHOICES} onChoose={choose} />
+          )}
           onChoose={proposals.startFromCatalogue}
         />
       )}
@@ -112,10 +115,7 @@ function CertificateForm(props: ShipFormProps<'certificate'> & {replacesId: stri
         onChanged={value => keepTypedDate('windowEnd', value)}
       />
       <OptionInput name="status" values={CERTIFICATE_STATUSES} />
-      <SurveyOffers offers={proposals.offers} isDraft={isDraft} onDecide={proposals.decideOffer} />
-      {proposals.hasDeferredSurveys && (
-        <Notice tone="grey" message={t('admin.certificate.surveysLater')} />
-      )}
+      <SurveyOffers state={proposals.surveyOffers} isDraft={isDraft} />
     </RecordFormScreen>
   );
 }

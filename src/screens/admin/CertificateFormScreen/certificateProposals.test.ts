@@ -6,6 +6,7 @@ const CLASS = {
   replacesId: null,
   issueDate: '2030-04-01',
   expiryDate: '2035-06-15',
+  chosenCycleKinds: {},
 };
 const RENEWAL = {...CLASS, replacesId: 'old'};
 
@@ -19,6 +20,7 @@ function listDueDates(draft, records = buildRecords(), today = TODAY) {
 
 test.each([
   ['a catalogue certificate', CLASS, '2035-04-01'],
+  ['a short name in capitals', {...CLASS, title: 'LOAD LINE'}, '2035-04-01'],
   ['a renewal within its window', RENEWAL, '2035-06-15'],
   ['an early renewal', {...RENEWAL, issueDate: '2030-03-14'}, '2035-03-14'],
   ['a tonnage certificate', {...CLASS, title: 'International Tonnage Certificate (1969)'}, null],
@@ -44,7 +46,7 @@ describe('listSurveyOffers', () => {
 
   test('leaves out the surveys that a stored certificate has', () => {
     const draft = {...CLASS, id: 'old', title: 'International Load Line Certificate'};
-    const records = buildRecords({certificateId: 'old', cycleKind: 'annual'});
+    const records = buildRecords({name: 'Annual', certificateId: 'old', cycleKind: 'annual'});
 
     expect(listDueDates(draft, records)).toEqual([['Load Line renewal survey', '2035-06-15']]);
   });
@@ -56,6 +58,17 @@ describe('listSurveyOffers', () => {
 
     expect(offers.filter(({existing}) => existing)).toMatchObject([
       {existing: survey, dates: {dueDate: '2035-06-15'}},
+    ]);
+  });
+
+  test('a chosen survey is offered instead of the standard one of its cycle', () => {
+    const records = buildRecords({id: 'hull', name: 'SS Hull', certificateId: null});
+
+    expect(listDueDates({...RENEWAL, chosenCycleKinds: {hull: 'renewal'}}, records)).toEqual([
+      ['SS Hull', '2035-06-15'],
+      ['Class annual survey', '2031-09-15'],
+      ['Class intermediate survey', '2033-09-15'],
+      ['Class bottom survey', '2033-06-15'],
     ]);
   });
 

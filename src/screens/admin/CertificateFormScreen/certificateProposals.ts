@@ -25,6 +25,8 @@ export interface CertificateDraft {
   lastEndorsedDate: CalendarDate | undefined;
   /** The date of the visit that issues it, on which the surveys of a renewal are credited. */
   visitDate: CalendarDate | undefined;
+  /** By id, the unlinked surveys that the user has added to a renewal or, with null, removed. */
+  chosenCycleKinds: Record<string, CycleKind | null>;
 }
 
 export interface SurveyOffer {
@@ -32,9 +34,13 @@ export interface SurveyOffer {
   name: string;
   cycleKind: CycleKind;
   dates: ProposedDates;
-  /** The survey of the replaced certificate; absent when the offer creates a survey. */
+  /** The survey that a renewal takes over; absent when the offer creates a survey. */
   existing?: PeriodicalSurvey;
+  /** True when `existing` does not yet name both the replaced certificate and its cycle. */
+  needsLink?: boolean;
 }
+
+type CycleSurvey = Omit<SurveyOffer, 'dates'>;
 
 /** Null for a certificate that does not expire, and when there is no basis for a proposal. */
 export function proposeExpiry(
@@ -49,43 +55,78 @@ export function proposeExpiry(
   return issueDate && termMonths ? addCalendarMonths(issueDate, termMonths) : null;
 }
 
-/** The surveys that come with a renewal or, failing that, those of the catalogue that are missing. */
-function listCycleSurveys(
-  {id, title, replacesId}: CertificateDraft,
+/** The surveys that a renewal may take over. Imported ones often name no certificate or cycle. */
+export function listUnlinkedSurveys(
+  {replacesId}: CertificateDraft,
   {periodicalSurveys}: ShipRecords,
-): Omit<SurveyOffer, 'dates'>[] {
-  const inherited = periodicalSurveys.flatMap(existing =>
-    replacesId && existing.certificateId === replacesId && existing.cycleKind
-      ? [{key: existing.id, name: existing.name, cycleKind: existing.cycleKind, existing}]
-      : [],
+): PeriodicalSurvey[] {
+  return periodicalSurveys.filter(
+    ({draft, certificateId, cycleKind}) =>
+      replacesId !== null &&
+      !draft &&
+      (certificateId === null || (certificateId === replacesId && cycleKind === null)),
   );
-  const entry = findCatalogueEntry(title);
-  if (inherited.length > 0 || !entry) {
-    return inherited;
+}
+
+function listInheritedSurveys(
+  {replacesId}: CertificateDraft,
+  {periodicalSurveys}: ShipRecords,
+): CycleSurvey[] {
+  return periodicalSurveys.flatMap(existing => {
+    const {id, name, cycleKind, certificateId, draft} = existing;
+    return replacesId && certificateId === replacesId && cycleKind && !draft
+      ? [{key: id, name, cycleKind, existing}]
+      : [];
+  });
+}
+
+function listStandardSurveys({title}: CertificateDraft): CycleSurvey[] {
+  const {shortName = '', cycleKinds = []} = findCatalogueEntry(title) ?? {};
+  return cycleKinds.map(cycleKind => ({
+    key: cycleKind,
+    name: i18n.t(`enums.surveyName.${cycleKind}`, {shortName}),
+    cycleKind,
+  }));
+}
+
+function hasSameName(left: {name: string}, right: {name: string}): boolean {
+  return left.name.toLowerCase() === right.name.toLowerCase();
+}
+
+/** The unlinked surveys that the user has chosen, and those that have a standard name. */
+function listSurveysToLink(draft: CertificateDraft, records: ShipRecords): CycleSurvey[] {
+  const standardSurveys = listStandardSurveys(draft);
+  return listUnlinkedSurveys(draft, records).flatMap(existing => {
+    const {id, name} = existing;
+    const cycleKind =
+      id in draft.chosenCycleKinds
+        ? draft.chosenCycleKinds[id]
+        : standardSurveys.find(standard => hasSameName(standard, existing))?.cycleKind;
+    return cycleKind ? [{key: id, name, cycleKind, existing, needsLink: true}] : [];
+  });
+}
+
+/** The surveys that a renewal takes over and, unless it inherits some, the missing standard ones. */
+function listCycleSurveys(draft: CertificateDraft, records: ShipRecords): CycleSurvey[] {
+  const inheritedSurveys = listInheritedSurveys(draft, records);
+  const surveysToLink = listSurveysToLink(draft, records);
+  if (inheritedSurveys.length > 0) {
+    return [...inheritedSurveys, ...surveysToLink];
   }
-  return entry.cycleKinds
-    .filter(
-      cycleKind =>
-        !periodicalSurveys.some(
-          survey => survey.certificateId === id && survey.cycleKind === cycleKind,
-        ),
-    )
-    .map(cycleKind => {
-      const name = i18n.t(`enums.surveyName.${cycleKind}`, {shortName: entry.shortName});
-      // An imported survey may name no certificate or cycle, so a renewal finds it by its name.
-      const existing = periodicalSurveys.find(
-        survey =>
-          replacesId !== null &&
-          [null, replacesId, id].includes(survey.certificateId) &&
-          survey.name.toLowerCase() === name.toLowerCase(),
-      );
-      return {key: cycleKind, cycleKind, name, existing};
-    });
+  const ownSurveys = [
+    ...records.periodicalSurveys.filter(({certificateId}) => certificateId === draft.id),
+    ...surveysToLink,
+  ];
+  const missingSurveys = listStandardSurveys(draft).filter(
+    standard =>
+      !ownSurveys.some(own => own.cycleKind === standard.cycleKind || hasSameName(own, standard)),
+  );
+  return [...surveysToLink, ...missingSurveys];
 }
 
 /** The completion from which the next dates of `survey` count; null at the start of a cycle. */
 function getLastDate(
-  {cycleKind, existing}: Omit<SurveyOffer, 'dates'>,
+  {cycleKind, existing}: CycleSurvey,
   {lastEndorsedDate, visitDate}: CertificateDraft,
 ): CalendarDate | null {
   // The interval between bottom surveys runs on across a renewal.
@@ -111,7 +152,7 @@ export function listSurveyOffers(
       dates: proposeSurveyDates(survey.cycleKind, {
         expiryDate,
         lastDate,
-        referenceDate: lastDate ?? today,
+        referenceDate: lastDate ?? draft.visitDate ?? today,
       }),
     };
   });

@@ -1,4 +1,9 @@
-import {createCertificateSchema, findCatalogueEntry, type Certificate} from '@keelmark/core';
+import {
+  createCertificateSchema,
+  findCatalogueEntry,
+  type Certificate,
+  type CycleKind,
+} from '@keelmark/core';
 import {useRef, useState} from 'react';
 import {useWatch, type FieldValues} from 'react-hook-form';
 
@@ -6,10 +11,12 @@ import {parseDateText} from '@components/DateField/DateField';
 import {useToday} from '@store/clockStore';
 import {findById} from '@utils/lists';
 
-import {getPublishingState, type ShipFormProps} from '../forms/RecordLoader';
+import {getPublishingState} from '../forms/publishingState';
+import type {ShipFormProps} from '../forms/RecordLoader';
 import {useRecordForm, type RecordForm} from '../forms/useRecordForm';
 import {
   listSurveyOffers,
+  listUnlinkedSurveys,
   proposeEndorsementWindow,
   proposeExpiry,
   type CertificateDraft,
@@ -19,34 +26,45 @@ import {useSurveyOfferWrites} from './useSurveyOfferWrites';
 
 type ProposedField = 'expiryDate' | 'windowStart' | 'windowEnd';
 
+/** What the proposals depend on besides the form's fields. */
+interface ProposalChoices extends Pick<CertificateDraft, 'chosenCycleKinds'> {
+  /** The title that the form started from, so that rewording it keeps the proposals. */
+  templateTitle?: string;
+}
+
+export type SurveyOffersState = ReturnType<typeof useCertificateForm>['surveyOffers'];
+
 export function useCertificateForm(
   props: ShipFormProps<'certificate'> & {replacesId: string | undefined},
 ) {
   const {record, status, visit} = props;
   const today = useToday();
-  const applyOffer = useSurveyOfferWrites(visit);
+  const {linkSurvey, acceptOffer} = useSurveyOfferWrites(visit);
   const {isDraft, canDelete} = getPublishingState(props);
   /** The dates that the user has typed, which no proposal overwrites. */
   const typedDatesRef = useRef<Partial<Record<ProposedField, string | null>>>({});
-  /** The title that the form started from, so that rewording it keeps the proposals. */
-  const [templateTitle, setTemplateTitle] = useState<string>();
+  const [choices, setChoices] = useState<ProposalChoices>({chosenCycleKinds: {}});
   const [offerDecisions, setOfferDecisions] = useState<Record<string, boolean>>({});
 
-  function toDraft(values: FieldValues, title: string | undefined): CertificateDraft {
+  function toDraft(
+    values: FieldValues,
+    {templateTitle, chosenCycleKinds}: ProposalChoices,
+  ): CertificateDraft {
     return {
       id: record?.id,
-      title: title ?? String(values.title ?? ''),
+      title: templateTitle ?? String(values.title ?? ''),
       replacesId: values.replacesId as string | null,
       issueDate: parseDateText(values.issueDate),
       expiryDate: parseDateText(values.expiryDate),
       lastEndorsedDate: parseDateText(values.lastEndorsedDate),
-      visitDate: visit?.date,
+      visitDate: isDraft ? visit?.date : undefined,
+      chosenCycleKinds,
     };
   }
 
-  function proposeDates(values: FieldValues, typedDates: object, title?: string) {
-    const expiryDate = proposeExpiry(toDraft(values, title), status);
-    const draft = toDraft({...values, expiryDate, ...typedDates}, title);
+  function proposeDates(values: FieldValues, typedDates: object, basis: ProposalChoices) {
+    const expiryDate = proposeExpiry(toDraft(values, basis), status);
+    const draft = toDraft({...values, expiryDate, ...typedDates}, basis);
     const window = proposeEndorsementWindow(listSurveyOffers(draft, status, today));
     return {expiryDate, ...window, ...typedDates};
   }
@@ -65,54 +83,68 @@ export function useCertificateForm(
     entity: 'certificate',
     record,
     schema: createCertificateSchema,
-    defaults: {...initialValues, ...proposeDates(initialValues, {})},
+    defaults: {...initialValues, ...proposeDates(initialValues, {}, choices)},
     create: `/ships/${status.ship.id}/certificates`,
+    hasOtherChanges: Object.values(offerDecisions).includes(true),
     async afterSave(certificate: Certificate) {
-      for (const offer of offers.filter(isOfferAccepted)) {
-        await applyOffer(certificate, offer);
+      for (const offer of offers) {
+        await linkSurvey(certificate, offer);
+        if (offer.isAccepted) {
+          await acceptOffer(certificate, offer);
+        }
       }
     },
   });
-
-  // A periodical survey is never a draft, so it cannot be added to a draft certificate.
-  const allOffers = listSurveyOffers(
-    toDraft(useWatch({control: form.control}), templateTitle),
-    status,
-    today,
-  );
-  const isLeftIncomplete = (id: string) =>
-    visit?.operations.some(({surveyId, result}) => surveyId === id && result !== 'completed');
-  const offers = allOffers.filter(({existing}) =>
-    existing ? !record && !isLeftIncomplete(existing.id) : !isDraft,
-  );
 
   /** A bottom survey needs a docking, so a renewal does not assume that one took place. */
   function isOfferAccepted({key, cycleKind, existing}: SurveyOffer): boolean {
     return offerDecisions[key] ?? (!record && !(existing && cycleKind === 'bottom'));
   }
 
-  function fillProposals(title = templateTitle): void {
+  const draft = toDraft(useWatch({control: form.control}), choices);
+  const canCredit = (id: string) =>
+    !record &&
+    !visit?.operations.some(({surveyId, result}) => surveyId === id && result !== 'completed');
+  const offers = listSurveyOffers(draft, status, today)
+    .filter(({existing}) => !existing || canCredit(existing.id))
+    .map(offer => ({...offer, isAccepted: isOfferAccepted(offer)}));
+  const otherSurveys = listUnlinkedSurveys(draft, status).filter(
+    ({id}) => draft.expiryDate && canCredit(id) && !offers.some(({key}) => key === id),
+  );
+
+  function fillProposals(basis = choices): void {
     if (!record) {
-      form.fillValues(proposeDates(form.form.getValues(), typedDatesRef.current, title));
+      form.fillValues(proposeDates(form.form.getValues(), typedDatesRef.current, basis));
     }
+  }
+
+  function changeChoices(changes: Partial<ProposalChoices>): void {
+    const nextChoices = {...choices, ...changes};
+    setChoices(nextChoices);
+    fillProposals(nextChoices);
   }
 
   function startFrom(template: Pick<Certificate, 'title' | 'kind'> | undefined): void {
     if (template && !record) {
       form.fillValues({title: template.title, kind: template.kind});
-      setTemplateTitle(template.title);
+      changeChoices({templateTitle: template.title});
+    } else {
+      fillProposals();
     }
-    fillProposals(template?.title);
   }
 
   return {
     form,
     isDraft,
     canDelete,
-    hasDeferredSurveys: isDraft && allOffers.some(({existing}) => !existing),
-    offers: offers.map(offer => ({...offer, isAccepted: isOfferAccepted(offer)})),
-    decideOffer: (key: string, isAccepted: boolean) =>
-      setOfferDecisions({...offerDecisions, [key]: isAccepted}),
+    surveyOffers: {
+      offers,
+      otherSurveys,
+      decideOffer: (key: string, isAccepted: boolean) =>
+        setOfferDecisions({...offerDecisions, [key]: isAccepted}),
+      chooseCycleKind: (surveyId: string, cycleKind: CycleKind | null) =>
+        changeChoices({chosenCycleKinds: {...choices.chosenCycleKinds, [surveyId]: cycleKind}}),
+    },
     refreshProposals: () => fillProposals(),
     startFromCatalogue: (title: string) => startFrom(findCatalogueEntry(title)),
     startFromReplaced: (id: string | null) => startFrom(findById(status.certificates, id)),

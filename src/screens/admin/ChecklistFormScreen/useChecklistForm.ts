@@ -1,9 +1,8 @@
 import {createChecklistSchema, type ChecklistAnswer} from '@keelmark/core';
 import {useFieldArray} from 'react-hook-form';
 
-import {useShipList} from '@domain/ship/useCases/useShipSection';
-import {formatDate, joinFacts} from '@utils/formatting';
-import {findById} from '@utils/lists';
+import {useRecordWrites} from '@domain/admin/useCases/useRecordWrites';
+import {useAsyncAction} from '@hooks/useAsyncAction';
 
 import type {ShipFormProps} from '../forms/RecordLoader';
 import {useRecordForm} from '../forms/useRecordForm';
@@ -13,10 +12,9 @@ const EMPTY_ITEM = {question: '', answer: null, remark: ''};
 
 export function useChecklistForm({
   record,
-  status,
   visitId,
 }: ShipFormProps<'checklist'> & {visitId: string}) {
-  const earlierChecklists = useShipList(status.ship.id, 'checklists').data ?? [];
+  const {fetchRecord} = useRecordWrites();
   const form = useRecordForm({
     entity: 'checklist',
     record,
@@ -33,8 +31,8 @@ export function useChecklistForm({
     form.form.getValues('items') as {question: string; answer: ChecklistAnswer | null}[];
 
   /** Adds the questions of an earlier checklist after those that the user has typed. */
-  function startFromChecklist(id: string): void {
-    const {title, items = []} = findById(earlierChecklists, id) ?? {};
+  async function startFromChecklist(id: string): Promise<void> {
+    const {title, items} = await fetchRecord('checklist', id);
     form.fillValues({title: form.form.getValues('title') ?? title});
     replace([
       ...getItems().filter(({question}) => question !== ''),
@@ -45,12 +43,7 @@ export function useChecklistForm({
   return {
     form,
     itemKeys: fields.map(({id}) => id),
-    templates: earlierChecklists.map(({id, title, visitDate, visitPort}) => ({
-      id,
-      label: title,
-      detail: joinFacts(formatDate(visitDate), visitPort),
-    })),
-    startFromChecklist,
+    templateLoading: useAsyncAction(startFromChecklist),
     addItem: () => append(EMPTY_ITEM),
     removeItem: remove,
     answerRemainingYes: () =>

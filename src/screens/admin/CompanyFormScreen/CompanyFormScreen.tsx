@@ -1,4 +1,5 @@
 import {COMPANY_KINDS, createCompanySchema} from '@keelmark/core';
+import {StackActions, useNavigation} from '@react-navigation/native';
 
 import type {RouteProps} from '@routes/routeTypes';
 
@@ -7,13 +8,20 @@ import {RecordFormScreen} from '../forms/RecordFormScreen';
 import {RecordLoader, type RecordFormProps} from '../forms/RecordLoader';
 import {useRecordForm} from '../forms/useRecordForm';
 
-function CompanyForm({record}: RecordFormProps<'company'>) {
+function CompanyForm({record, returnTo}: RecordFormProps<'company'> & {returnTo?: string}) {
+  const navigation = useNavigation();
   const form = useRecordForm({
     entity: 'company',
     record,
     schema: createCompanySchema,
     defaults: {name: null, kind: 'owner'},
     create: '/companies',
+    onCreated: ({id}) =>
+      navigation.dispatch(
+        returnTo
+          ? StackActions.popTo(returnTo, {companyId: id}, {merge: true})
+          : StackActions.pop(),
+      ),
   });
   return (
     <RecordFormScreen form={form}>
@@ -26,7 +34,7 @@ function CompanyForm({record}: RecordFormProps<'company'>) {
 export function CompanyFormScreen({route}: RouteProps<'CompanyForm'>) {
   return (
     <RecordLoader {...route.params} entity="company">
-      {props => <CompanyForm {...props} />}
+      {props => <CompanyForm {...props} returnTo={route.params?.returnTo} />}
     </RecordLoader>
   );
 }

@@ -10,7 +10,7 @@ import {ColumnsStep} from './ColumnsStep';
 import {ImportSummary} from './ImportSummary';
 import {RunProgress} from './RunProgress';
 import {StepScreen} from './StepScreen';
-import {useImportSteps} from './useImportSteps';
+import {leavesCompaniesWithoutAccess, useImportSteps} from './useImportSteps';
 
 /** The steps after a file is chosen. */
 export function ImportSteps({source, onRestart}: {source: ImportSource; onRestart: () => void}) {
@@ -56,6 +56,17 @@ export function ImportSteps({source, onRestart}: {source: ImportSource; onRestar
             result={outcome.result}
             onOverwrite={() => state.startDryRun({overwrite: true})}
           >
+            {leavesCompaniesWithoutAccess(outcome) && (
+              <Notice
+                tone="amber"
+                icon="key"
+                message={t('imports.noAccess')}
+                action={{
+                  label: t('admin.users.giveAccess'),
+                  onPress: () => state.startDryRun({grantAccess: true}),
+                }}
+              />
+            )}
             <Button
               variant="outline"
               isCompact

@@ -1,4 +1,5 @@
 import {
+  COMPANY_KINDS,
   IMPORT_FIELDS,
   type ImportField,
   type ImportOptions,
@@ -25,6 +26,13 @@ type Settings = Pick<ImportOptions, 'dateOrder' | 'grantAccess' | 'overwrite'>;
 interface Outcome {
   options: ImportOptions;
   result: ImportResult;
+}
+
+/** True when the import adds ships with owners or managers, and gives those companies no access. */
+export function leavesCompaniesWithoutAccess({options, result}: Outcome): boolean {
+  const sources = {...result.columns, ...options.fixed};
+  const namesCompanies = COMPANY_KINDS.some(kind => `${kind}CompanyName` in sources);
+  return namesCompanies && result.created > 0 && !options.grantAccess;
 }
 
 export type ImportStepsState = ReturnType<typeof useImportSteps>;

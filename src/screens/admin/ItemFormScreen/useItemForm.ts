@@ -38,6 +38,8 @@ export function useItemForm({
   return {
     form,
     proposeDueDate,
-    surveyChoices: periodicalSurveys.map(({id, name}) => ({id, label: name})),
+    surveyChoices: periodicalSurveys
+      .filter(({draft}) => !draft)
+      .map(({id, name}) => ({id, label: name})),
   };
 }

@@ -1,6 +1,7 @@
 import {
   ENDORSING_CYCLE_KINDS,
   findCatalogueEntry,
+  findRenewal,
   proposeContinuousItemDueDate,
   proposeSurveyDates,
   type PeriodicalSurvey,
@@ -14,6 +15,8 @@ import {describeNextDates} from '@i18n/describeDeadline';
 import {i18n} from '@i18n/i18n';
 import {joinFacts} from '@utils/formatting';
 import {findById} from '@utils/lists';
+
+import {canReferTo} from '../forms/publishingState';
 
 export const NO_DATES: ProposedDates = {dueDate: null, windowStart: null, windowEnd: null};
 export const NO_TARGET = {
@@ -36,16 +39,13 @@ export function toNextDates({dueDate, windowStart, windowEnd}: ProposedDates) {
 
 function describeSurveyTarget(
   survey: PeriodicalSurvey,
-  {certificates}: ShipRecords,
+  records: ShipRecords,
   visit: Visit,
 ): OperationTarget {
   const {id, name, cycleKind, certificateId} = survey;
   // A renewal issued in this visit takes over the survey, so the next cycle follows its expiry.
-  const renewal = certificates.find(
-    ({visitId, replacesId}) =>
-      visitId === visit.id && replacesId !== null && replacesId === certificateId,
-  );
-  const expiryDate = (renewal ?? findById(certificates, certificateId))?.expiryDate;
+  const renewal = findRenewal(records, visit.id, certificateId);
+  const expiryDate = (renewal ?? findById(records.certificates, certificateId))?.expiryDate;
   const endorses = !renewal && cycleKind !== null && ENDORSING_CYCLE_KINDS.includes(cycleKind);
   return {
     id,
@@ -84,21 +84,15 @@ export function proposeEndorsementDates(
   return {...dates, dueDate: null};
 }
 
-/** An operation cannot refer to the draft of another visit. */
-export function isAvailableInVisit(
-  record: {draft: boolean; visitId: string | null},
-  visitId: string,
-): boolean {
-  return !record.draft || record.visitId === visitId;
-}
-
 export function listOperationTargets(records: ShipRecords, visit: Visit): OperationTarget[] {
   const isTargeted = (id: string) =>
     visit.operations.some(({recommendationId}) => recommendationId === id);
   return [
-    ...records.periodicalSurveys.map(survey => describeSurveyTarget(survey, records, visit)),
+    ...records.periodicalSurveys
+      .filter(survey => canReferTo(survey, visit.id))
+      .map(survey => describeSurveyTarget(survey, records, visit)),
     ...records.recommendations
-      .filter(recommendation => isAvailableInVisit(recommendation, visit.id))
+      .filter(recommendation => canReferTo(recommendation, visit.id))
       .filter(({id, status}) => status === 'open' || isTargeted(id))
       .map(({id, kind, number, text}) => ({
         id,

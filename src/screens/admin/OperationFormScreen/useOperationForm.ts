@@ -3,10 +3,10 @@ import {useMemo} from 'react';
 
 import {findById} from '@utils/lists';
 
+import {canReferTo} from '../forms/publishingState';
 import type {ShipFormProps} from '../forms/RecordLoader';
 import {useFormValue, useRecordForm} from '../forms/useRecordForm';
 import {
-  isAvailableInVisit,
   listOperationTargets,
   NO_DATES,
   NO_TARGET,
@@ -78,9 +78,7 @@ export function useOperationForm({
     targets,
     target,
     targetError: form.form.getFieldState('surveyId').error?.message,
-    certificates: status.certificates.filter(certificate =>
-      isAvailableInVisit(certificate, visitId),
-    ),
+    certificates: status.certificates.filter(certificate => canReferTo(certificate, visitId)),
     result,
     hasNextDate: isCompleted
       ? Boolean(itemId ?? surveyId)

@@ -1,3 +1,4 @@
+import {getDueState} from '@keelmark/core';
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +7,7 @@ import {usePublishPreview} from '@domain/admin/useCases/usePublishPreview';
 import {useRecordWrites} from '@domain/admin/useCases/useRecordWrites';
 import {useShipStatus} from '@domain/ship/useCases/useShipSection';
 import type {AdminRoutes} from '@routes/routeTypes';
+import {useToday} from '@store/clockStore';
 import {showToast} from '@store/toastStore';
 
 export function usePublishVisitScreen({shipId, visitId}: AdminRoutes['PublishVisit']) {
@@ -13,6 +15,10 @@ export function usePublishVisitScreen({shipId, visitId}: AdminRoutes['PublishVis
   const navigation = useNavigation();
   const {publishVisit} = useRecordWrites();
   const resource = usePublishPreview(visitId);
+  const today = useToday();
+  const remainingDeadlines = (resource.data?.deadlines ?? []).filter(
+    deadline => getDueState(deadline, today) !== 'ok',
+  );
 
   const publishing = useMutation({
     mutationFn: (fingerprint: string) => publishVisit(visitId, fingerprint),
@@ -24,5 +30,10 @@ export function usePublishVisitScreen({shipId, visitId}: AdminRoutes['PublishVis
     onError: () => resource.refresh(),
   });
 
-  return {resource, publishing, shipName: useShipStatus(shipId).data?.ship.name};
+  return {
+    resource,
+    publishing,
+    remainingDeadlines,
+    shipName: useShipStatus(shipId).data?.ship.name,
+  };
 }

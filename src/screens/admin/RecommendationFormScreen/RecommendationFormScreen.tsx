@@ -4,8 +4,9 @@ import type {RouteProps} from '@routes/routeTypes';
 
 import {DateInput, OptionInput, StringInput} from '../forms/inputs';
 import {VisibilityNotice} from '../forms/notices';
+import {getPublishingState} from '../forms/publishingState';
 import {RecordFormScreen} from '../forms/RecordFormScreen';
-import {getPublishingState, ShipRecordLoader, type ShipFormProps} from '../forms/RecordLoader';
+import {ShipRecordLoader, type ShipFormProps} from '../forms/RecordLoader';
 import {useRecommendationForm} from './useRecommendationForm';
 
 function RecommendationForm(props: ShipFormProps<'recommendation'>) {

@@ -7,6 +7,7 @@ import type {RouteProps} from '@routes/routeTypes';
 import {CertificateInput} from '../forms/choiceInputs';
 import {BooleanInput, DateInput, OptionInput, StringInput} from '../forms/inputs';
 import {DueDateNotice, VisibilityNotice} from '../forms/notices';
+import {canReferTo, getPublishingState} from '../forms/publishingState';
 import {RecordFormScreen} from '../forms/RecordFormScreen';
 import {ShipRecordLoader, type ShipFormProps} from '../forms/RecordLoader';
 import {useSurveyForm} from './useSurveyForm';
@@ -15,14 +16,15 @@ function SurveyForm(props: ShipFormProps<'periodical_survey'>) {
   const {t} = useTranslation();
   const {ship, certificates} = props.status;
   const {form, fillProposal} = useSurveyForm(props);
+  const {isDraft, draftVisitId} = getPublishingState(props);
   return (
     <RecordFormScreen form={form} subtitle={ship.name}>
-      <VisibilityNotice isDraft={false} />
+      <VisibilityNotice isDraft={isDraft} />
       <StringInput name="name" />
       <CertificateInput
         name="certificateId"
         isOptional
-        certificates={certificates.filter(({draft}) => !draft)}
+        certificates={certificates.filter(certificate => canReferTo(certificate, draftVisitId))}
       />
       <OptionInput name="cycleKind" values={CYCLE_KINDS} isOptional />
       <DateInput name="lastDate" isOptional />

@@ -7,7 +7,7 @@ import {findById} from '@utils/lists';
 import type {ShipFormProps} from '../forms/RecordLoader';
 import {useFormValue, useRecordForm} from '../forms/useRecordForm';
 
-export function useSurveyForm({record, status}: ShipFormProps<'periodical_survey'>) {
+export function useSurveyForm({record, status, visit}: ShipFormProps<'periodical_survey'>) {
   const today = useToday();
   const form = useRecordForm({
     entity: 'periodical_survey',
@@ -22,6 +22,7 @@ export function useSurveyForm({record, status}: ShipFormProps<'periodical_survey
       windowStart: null,
       windowEnd: null,
       continuous: false,
+      visitId: visit?.id ?? null,
     },
     create: `/ships/${status.ship.id}/periodical-surveys`,
   });

@@ -15,11 +15,11 @@ import {describeAction} from '../shared/describeAction';
 import {NoGrantsNotice} from './NoGrantsNotice';
 import {useUserForm} from './useUserForm';
 
-function UserForm({record}: RecordFormProps<'user'>) {
+function UserForm({record, newCompanyId}: RecordFormProps<'user'> & {newCompanyId?: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {form, companyId, needsCompany, needsFlag, endsOwnGrants, isEmailChanged, invitation} =
-    useUserForm(record);
+    useUserForm(record, newCompanyId);
   return (
     // Once a user has signed in, the logs may name them, so they are deactivated, not deleted.
     <RecordFormScreen
@@ -49,7 +49,7 @@ function UserForm({record}: RecordFormProps<'user'>) {
             isCompact
             icon="plus"
             label={describeAction('new', 'company')}
-            onPress={() => navigation.navigate('CompanyForm')}
+            onPress={() => navigation.navigate('CompanyForm', {returnTo: 'UserForm'})}
           />
         ))}
       {needsFlag && <FlagInput />}
@@ -73,7 +73,7 @@ function UserForm({record}: RecordFormProps<'user'>) {
 export function UserFormScreen({route}: RouteProps<'UserForm'>) {
   return (
     <RecordLoader {...route.params} entity="user">
-      {props => <UserForm {...props} />}
+      {props => <UserForm {...props} newCompanyId={route.params?.companyId} />}
     </RecordLoader>
   );
 }

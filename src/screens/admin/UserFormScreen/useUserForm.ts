@@ -1,4 +1,5 @@
 import {COMPANY_ROLES, createUserSchema, type User} from '@keelmark/core';
+import {useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useRecordWrites} from '@domain/admin/useCases/useRecordWrites';
@@ -7,7 +8,8 @@ import {showToast} from '@store/toastStore';
 
 import {useFormValue, useRecordForm} from '../forms/useRecordForm';
 
-export function useUserForm(record: User | undefined) {
+/** `newCompanyId` is a company that was added from this form, which becomes the user's. */
+export function useUserForm(record: User | undefined, newCompanyId: string | undefined) {
   const {t} = useTranslation();
   const {resendInvitation} = useRecordWrites();
   const form = useRecordForm({
@@ -18,6 +20,13 @@ export function useUserForm(record: User | undefined) {
     create: '/users',
     savedMessage: record ? undefined : t('admin.users.invitationSent'),
   });
+  const chooseCompany = useEffectEvent((id: string) => form.fillValues({companyId: id}));
+  useEffect(() => {
+    if (newCompanyId) {
+      chooseCompany(newCompanyId);
+    }
+  }, [newCompanyId]);
+
   const email = useFormValue(form, 'email');
   const role = useFormValue(form, 'role');
   const companyId = useFormValue(form, 'companyId');

@@ -6,31 +6,29 @@ import {combineResources, selectResource} from '@infra/resourceState';
 import type {AdminRoutes} from '@routes/routeTypes';
 import {findById} from '@utils/lists';
 
+import {ADMIN_SECTIONS} from '../shared/adminSections';
 import {
   toCertificateRow,
   toChecklistRow,
   toDocumentRow,
   toOperationRow,
   toRecommendationRow,
+  toSurveyRow,
 } from '../shared/recordRows';
 import {useRefreshOnMount} from '../shared/useRefreshOnMount';
 
 export const VISIT_PARTS = [
   {name: 'operations', entity: 'operation', icon: 'clipboard-check', formRoute: 'OperationForm'},
-  {name: 'certificates', entity: 'certificate', icon: 'certificate', formRoute: 'CertificateForm'},
-  {
-    name: 'recommendations',
-    entity: 'recommendation',
-    icon: 'clipboard-alert',
-    formRoute: 'RecommendationForm',
-  },
+  {name: 'certificates', ...ADMIN_SECTIONS.certificates},
+  {name: 'surveys', ...ADMIN_SECTIONS.surveys},
+  {name: 'recommendations', ...ADMIN_SECTIONS.recommendations},
   {
     name: 'checklists',
     entity: 'checklist',
     icon: 'checkbox-multiple-marked',
     formRoute: 'ChecklistForm',
   },
-  {name: 'documents', entity: 'document', icon: 'file-document', formRoute: 'DocumentForm'},
+  {name: 'documents', ...ADMIN_SECTIONS.documents},
 ] as const;
 
 export function useVisitEditorScreen({shipId, visitId}: AdminRoutes['VisitEditor']) {
@@ -43,11 +41,12 @@ export function useVisitEditorScreen({shipId, visitId}: AdminRoutes['VisitEditor
 
   const resource = selectResource(sections, ([[status, visits], [checklists, documents]]) => {
     const visit = findById(visits, visitId);
-    const isInVisit = (record: {visitId: string | null}) => record.visitId === visitId;
+    const isInVisit = (record: {visitId?: string | null}) => record.visitId === visitId;
     const certificates = status.certificates.filter(isInVisit);
     const rows = {
       operations: (visit?.operations ?? []).map(toOperationRow),
       certificates: certificates.map(toCertificateRow),
+      surveys: status.periodicalSurveys.filter(isInVisit).map(toSurveyRow),
       recommendations: status.recommendations.filter(isInVisit).map(toRecommendationRow),
       checklists: checklists.filter(isInVisit).map(toChecklistRow),
       documents: documents

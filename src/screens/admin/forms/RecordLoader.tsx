@@ -82,12 +82,3 @@ export function ShipRecordLoader<Entity extends EditableEntity>(
   }
   return children({...ship, record});
 }
-
-/** How a certificate or recommendation stands to publishing, whether it is stored or new. */
-export function getPublishingState({
-  record,
-  visit,
-}: ShipFormProps<'certificate' | 'recommendation'>) {
-  const isDraft = record?.draft ?? visit?.published === false;
-  return {isDraft, canDelete: isDraft || record?.visitId === null};
-}

@@ -2,34 +2,11 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ChoiceField, type Choice, type ChoiceFieldProps} from '@components/ChoiceField/ChoiceField';
-import {ChoiceList} from '@components/ChoiceField/ChoiceList';
-import {ResourcePlaceholder} from '@components/Resource/ResourcePlaceholder';
-import {SearchField} from '@components/SearchField/SearchField';
+import {describeAbsence} from '@components/Resource/ResourcePlaceholder';
 import {useRecord} from '@domain/admin/useCases/useRecord';
 
-import {toChoice, useDirectorySearch, type DirectoryEntity} from './directory';
-
-function DirectoryChoices({
-  entity,
-  onChoose,
-}: {
-  entity: DirectoryEntity;
-  onChoose: (choice: Choice) => void;
-}) {
-  const {t} = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const resource = useDirectorySearch(entity, searchText);
-  return (
-    <>
-      <SearchField label={t('common.search')} value={searchText} onChange={setSearchText} />
-      {resource.data ? (
-        <ChoiceList choices={resource.data} onChoose={onChoose} />
-      ) : (
-        <ResourcePlaceholder resource={resource} />
-      )}
-    </>
-  );
-}
+import {DIRECTORY_ENDPOINTS, toChoice, type DirectoryEntity} from './directory';
+import {RemoteChoiceList} from './RemoteChoiceList';
 
 export interface DirectoryFieldProps extends Omit<
   ChoiceFieldProps,
@@ -46,8 +23,9 @@ export function DirectoryField({entity, value, known, onChange, ...props}: Direc
   const {t} = useTranslation();
   const [latestChoice, setLatestChoice] = useState(known);
   const knownLabel = latestChoice?.id === value ? latestChoice?.label : undefined;
-  const record = useRecord(entity, knownLabel ? null : value).data;
-  const label = knownLabel ?? (record ? toChoice(record).label : t('common.loading'));
+  const resource = useRecord(entity, knownLabel ? null : value);
+  const label =
+    knownLabel ?? (resource.data ? toChoice(resource.data).label : describeAbsence(resource));
 
   function handleChoice(choice: Choice | null) {
     setLatestChoice(choice ?? undefined);
@@ -59,7 +37,14 @@ export function DirectoryField({entity, value, known, onChange, ...props}: Direc
       {...props}
       valueLabel={value ? label : undefined}
       onChoose={handleChoice}
-      renderChoices={choose => <DirectoryChoices entity={entity} onChoose={choose} />}
+      renderChoices={choose => (
+        <RemoteChoiceList
+          endpoint={DIRECTORY_ENDPOINTS[entity]}
+          searchLabel={t('common.search')}
+          toChoice={toChoice}
+          onChoose={choose}
+        />
+      )}
     />
   );
 }

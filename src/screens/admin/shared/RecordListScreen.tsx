@@ -18,6 +18,8 @@ interface RecordListScreenProps<Item> extends Omit<AdminTableProps<Item>, 'empty
   searchText: string;
   onSearch: (text: string) => void;
   onAdd: () => void;
+  /** Another way to fill the list, offered while it is empty. */
+  emptyAction?: AdminTableProps<Item>['empty']['action'];
 }
 
 /** A searchable list of one kind of record, with a button that adds another. */
@@ -29,6 +31,7 @@ export function RecordListScreen<Item extends {id: string}>({
   searchText,
   onSearch,
   onAdd,
+  emptyAction,
   toRow,
   ...table
 }: RecordListScreenProps<Item>) {
@@ -56,6 +59,7 @@ export function RecordListScreen<Item extends {id: string}>({
           icon,
           title: t('admin.empty'),
           message: t('admin.emptyHint', {entity: t(`admin.entity.${entity}`)}),
+          action: emptyAction,
         }}
       />
     </Screen>

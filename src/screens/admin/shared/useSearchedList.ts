@@ -1,14 +1,13 @@
 import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 
-import {useAdminList, type ListEndpoint} from '@domain/admin/useCases/useAdminList';
-import {useDebouncedValue} from '@hooks/useDebouncedValue';
+import {useAdminSearch, type ListEndpoint} from '@domain/admin/useCases/useAdminList';
 import type {RouteProps} from '@routes/routeTypes';
 
 /** A paged list that is searched on the server, as props for `RecordListScreen`. */
 export function useSearchedList<Item>(endpoint: ListEndpoint<Item>) {
   const {params} = useRoute<RouteProps<'AdminShips'>['route']>();
   const [searchText, onSearch] = useState(params?.q ?? '');
-  const resource = useAdminList(endpoint, {q: useDebouncedValue(searchText.trim())});
+  const resource = useAdminSearch(endpoint, searchText);
   return {resource, items: resource.data, searchText, onSearch};
 }
