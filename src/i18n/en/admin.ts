@@ -45,6 +45,7 @@ export const admin = {
     drafts: 'Drafts waiting',
     searchDrafts: 'Search ship, ID number or port',
     noDrafts: 'No surveys are waiting to be published.',
+    noDraftsHint: 'To start one, open a ship and choose New survey visit.',
     recentChanges: 'Recent changes',
   },
   lists: {
@@ -208,6 +209,8 @@ export const admin = {
     outcome: 'Outcome',
     commandLine: 'Command line',
     empty: 'Nothing is logged here',
+    emptyHint: 'Entries appear here as they happen.',
+    filteredHint: 'Clear the ship or the user to see more.',
     action: {
       create: 'Added {{entity}}',
       update: 'Changed {{entity}}',

@@ -27,7 +27,11 @@ export function AdminDraftsScreen() {
           />
         }
         isSearching={searchText !== ''}
-        empty={{icon: 'file-document-check', title: t('admin.home.noDrafts')}}
+        empty={{
+          icon: 'file-document-check',
+          title: t('admin.home.noDrafts'),
+          message: t('admin.home.noDraftsHint'),
+        }}
         renderItem={visit => (
           <Card paddingVertical="sm">
             <DraftRow visit={visit} />

@@ -35,6 +35,15 @@ export function PreviewCard<Item>({
       <RowGroup emptyMessage={resource.data ? emptyMessage : describeAbsence(resource)}>
         {items.slice(0, MAX_ROW_COUNT).map(renderRow)}
       </RowGroup>
+      {!resource.data && resource.failure && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('common.retry')}
+          isBusy={resource.isFetching}
+          onPress={() => void resource.refresh()}
+        />
+      )}
       {items.length > MAX_ROW_COUNT && (
         <Button variant="text" isCompact label={t('admin.seeAll')} onPress={onSeeAll} />
       )}

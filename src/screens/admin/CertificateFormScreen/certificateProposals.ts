@@ -106,22 +106,21 @@ function listSurveysToLink(draft: CertificateDraft, records: ShipRecords): Cycle
   });
 }
 
-/** The surveys that a renewal takes over and, unless it inherits some, the missing standard ones. */
+/** The surveys that a renewal takes over, and the standard ones that the certificate still lacks. */
 function listCycleSurveys(draft: CertificateDraft, records: ShipRecords): CycleSurvey[] {
-  const inheritedSurveys = listInheritedSurveys(draft, records);
-  const surveysToLink = listSurveysToLink(draft, records);
-  if (inheritedSurveys.length > 0) {
-    return [...inheritedSurveys, ...surveysToLink];
-  }
+  const existingSurveys = [
+    ...listInheritedSurveys(draft, records),
+    ...listSurveysToLink(draft, records),
+  ];
   const ownSurveys = [
     ...records.periodicalSurveys.filter(({certificateId}) => certificateId === draft.id),
-    ...surveysToLink,
+    ...existingSurveys,
   ];
   const missingSurveys = listStandardSurveys(draft).filter(
     standard =>
       !ownSurveys.some(own => own.cycleKind === standard.cycleKind || hasSameName(own, standard)),
   );
-  return [...surveysToLink, ...missingSurveys];
+  return [...existingSurveys, ...missingSurveys];
 }
 
 /** The completion from which the next dates of `survey` count; null at the start of a cycle. */
@@ -156,6 +155,16 @@ export function listSurveyOffers(
       }),
     };
   });
+}
+
+/**
+ * A renewal assumes no docking, which a bottom survey needs, and adds no standard survey to a cycle
+ * that staff have already set up.
+ */
+export function isAcceptedByDefault(offer: SurveyOffer, offers: readonly SurveyOffer[]): boolean {
+  return offer.existing
+    ? offer.cycleKind !== 'bottom'
+    : !offers.some(({existing, needsLink}) => existing && !needsLink);
 }
 
 /** The endorsement window is that of the certificate's annual survey or intermediate audit. */

@@ -15,12 +15,12 @@ import {getPublishingState} from '../forms/publishingState';
 import type {ShipFormProps} from '../forms/RecordLoader';
 import {useRecordForm, type RecordForm} from '../forms/useRecordForm';
 import {
+  isAcceptedByDefault,
   listSurveyOffers,
   listUnlinkedSurveys,
   proposeEndorsementWindow,
   proposeExpiry,
   type CertificateDraft,
-  type SurveyOffer,
 } from './certificateProposals';
 import {useSurveyOfferWrites} from './useSurveyOfferWrites';
 
@@ -96,18 +96,17 @@ export function useCertificateForm(
     },
   });
 
-  /** A bottom survey needs a docking, so a renewal does not assume that one took place. */
-  function isOfferAccepted({key, cycleKind, existing}: SurveyOffer): boolean {
-    return offerDecisions[key] ?? (!record && !(existing && cycleKind === 'bottom'));
-  }
-
   const draft = toDraft(useWatch({control: form.control}), choices);
   const canCredit = (id: string) =>
     !record &&
     !visit?.operations.some(({surveyId, result}) => surveyId === id && result !== 'completed');
-  const offers = listSurveyOffers(draft, status, today)
+  const allOffers = listSurveyOffers(draft, status, today);
+  const offers = allOffers
     .filter(({existing}) => !existing || canCredit(existing.id))
-    .map(offer => ({...offer, isAccepted: isOfferAccepted(offer)}));
+    .map(offer => ({
+      ...offer,
+      isAccepted: offerDecisions[offer.key] ?? (!record && isAcceptedByDefault(offer, allOffers)),
+    }));
   const otherSurveys = listUnlinkedSurveys(draft, status).filter(
     ({id}) => draft.expiryDate && canCredit(id) && !offers.some(({key}) => key === id),
   );

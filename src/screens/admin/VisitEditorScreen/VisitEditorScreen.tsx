@@ -5,11 +5,13 @@ import {IconButton} from '@components/IconButton/IconButton';
 import {InfoCard} from '@components/InfoCard/InfoCard';
 import {ListRow} from '@components/ListRow/ListRow';
 import {RowGroup} from '@components/ListRow/RowGroup';
+import {Notice} from '@components/Notice/Notice';
 import {ResourceView} from '@components/Resource/ResourceView';
 import {Screen} from '@components/Screen/Screen';
 import {StateBadge} from '@components/StateBadge/StateBadge';
 import {Text} from '@components/Text/Text';
 import type {RouteProps} from '@routes/routeTypes';
+import {useIsOffline} from '@store/connectivityStore';
 import {LAYOUT} from '@theme/theme';
 import {formatDate, joinFacts} from '@utils/formatting';
 
@@ -26,6 +28,7 @@ const [OPERATIONS_PART, ...OTHER_PARTS] = VISIT_PARTS;
 
 export function VisitEditorScreen({route}: RouteProps<'VisitEditor'>) {
   const {t} = useTranslation();
+  const isOffline = useIsOffline();
   const {resource, unpublishDialog, openForm, openDetails, openPreview} = useVisitEditorScreen(
     route.params,
   );
@@ -62,10 +65,16 @@ export function VisitEditorScreen({route}: RouteProps<'VisitEditor'>) {
       variant="danger"
       icon="eye-off"
       label={t('admin.publish.unpublish')}
+      isDisabled={isOffline}
       onPress={unpublishDialog.open}
     />
   ) : (
-    <Button icon="publish" label={t('admin.publish.review')} onPress={openPreview} />
+    <Button
+      icon="publish"
+      label={t('admin.publish.review')}
+      isDisabled={isOffline}
+      onPress={openPreview}
+    />
   );
 
   return (
@@ -75,7 +84,16 @@ export function VisitEditorScreen({route}: RouteProps<'VisitEditor'>) {
       subtitle={resource.data?.shipName}
       resource={resource}
       maxWidth={LAYOUT.tableWidth}
-      footer={resource.data && mainAction}
+      footer={
+        resource.data && (
+          <>
+            {isOffline && (
+              <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />
+            )}
+            {mainAction}
+          </>
+        )
+      }
     >
       <ResourceView resource={resource}>
         {({visit: {date, port, surveyorCode, published, publishedAt}, rows}) => (

@@ -67,7 +67,8 @@ function DeleteButton({
 }
 
 export function getFormTitle(entity: EditableEntity, id: string | undefined): string {
-  return describeAction(id ? 'edit' : 'new', entity);
+  // A class record's form has no `id`, and whether the record exists is unknown while it loads.
+  return describeAction(id || entity === 'class_record' ? 'edit' : 'new', entity);
 }
 
 interface RecordFormScreenProps {

@@ -37,6 +37,7 @@ export function LogScreen<Entry extends {id: string}>({
   const {t} = useTranslation();
   const [filter, setFilter] = useState(initialFilter);
   const entries = useAdminList(endpoint, filter);
+  const isFiltered = FILTERS.some(({field}) => filter[field]);
 
   const filterFields = (
     <Row gap="sm" alignItems="flex-start">
@@ -61,7 +62,11 @@ export function LogScreen<Entry extends {id: string}>({
         resource={entries}
         items={entries.data}
         header={filterFields}
-        empty={{icon: 'history', title: t('admin.log.empty')}}
+        empty={{
+          icon: 'history',
+          title: t('admin.log.empty'),
+          message: t(isFiltered ? 'admin.log.filteredHint' : 'admin.log.emptyHint'),
+        }}
       />
       {children}
     </Screen>

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {IconName} from '@components/Icon/Icon';
+import {Notice} from '@components/Notice/Notice';
 import {Screen} from '@components/Screen/Screen';
 import {SearchField} from '@components/SearchField/SearchField';
 import type {EditableEntity} from '@domain/admin/adminApi';
@@ -36,9 +37,10 @@ export function RecordListScreen<Item extends {id: string}>({
   ...table
 }: RecordListScreenProps<Item>) {
   const {t} = useTranslation();
+  const isOffline = useIsOffline();
   const addButton = {
     label: describeAction('add', entity),
-    isDisabled: useIsOffline(),
+    isDisabled: isOffline,
     onPress: onAdd,
   };
   return (
@@ -49,6 +51,9 @@ export function RecordListScreen<Item extends {id: string}>({
       resource={table.resource}
       maxWidth={LAYOUT.tableWidth}
       floatingButton={addButton}
+      footer={
+        isOffline && <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />
+      }
     >
       <AdminTable
         {...table}
