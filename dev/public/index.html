@@ -18,6 +18,17 @@
         display: flex;
       }
 
+      /* On a phone a covered screen keeps its layout, and with it its list's scroll position. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
+
+      /* A phone uses `thumbColor` in both positions of a switch. */
+      div:has(+ input[role='switch']:checked) {
+        background-color: white !important;
+      }
+
       /* Stand-ins for system UI: the date dialog and notification banners. */
       .system-panel {
         color-scheme: light dark;

@@ -55,7 +55,7 @@ export function ResourceTable<Item>({columns, onPressRow, ...listProps}: Resourc
     </Row>
   );
 
-  function renderRow(item: Item, index: number) {
+  function renderRow(item: Item) {
     const cells = columns.map(({title, flex, renderCell}, columnIndex) => {
       const content = renderCell(item) ?? '–';
       return (
@@ -75,17 +75,12 @@ export function ResourceTable<Item>({columns, onPressRow, ...listProps}: Resourc
         </Box>
       );
     });
-    return (
-      <Box>
-        {index === 0 && headerRow}
-        {onPressRow ? (
-          <Touchable {...BODY_ROW_PROPS} onPress={() => onPressRow(item)}>
-            {cells}
-          </Touchable>
-        ) : (
-          <Box {...BODY_ROW_PROPS}>{cells}</Box>
-        )}
-      </Box>
+    return onPressRow ? (
+      <Touchable {...BODY_ROW_PROPS} onPress={() => onPressRow(item)}>
+        {cells}
+      </Touchable>
+    ) : (
+      <Box {...BODY_ROW_PROPS}>{cells}</Box>
     );
   }
 
@@ -94,6 +89,7 @@ export function ResourceTable<Item>({columns, onPressRow, ...listProps}: Resourc
       {...listProps}
       key="table"
       getGroupLabel={undefined}
+      columnHeader={headerRow}
       renderItem={renderRow}
       isContiguous
     />

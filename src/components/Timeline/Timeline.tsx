@@ -124,13 +124,13 @@ export function Timeline<Item extends Deadline>({
 
   return (
     <>
-      {rows.length > 0 && <TimelineAxis scale={scale} width={width} />}
       <ResourceList
         {...listProps}
         isContiguous
         items={rows}
         getKey={({id}) => id}
         renderItem={renderRow}
+        columnHeader={<TimelineAxis scale={scale} width={width} />}
         header={
           rows.length > 0 && (
             <>

@@ -1,19 +1,15 @@
-import {useIsFocused} from '@react-navigation/native';
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import {
   createContext,
   use,
   useDeferredValue,
   useLayoutEffect,
-  useMemo,
   useRef,
-  useState,
   type ComponentProps,
 } from 'react';
 import {View, type LayoutChangeEvent} from 'react-native';
 
 const DRAW_DISTANCE = 250;
-const ROW_COUNT_STEP = 10;
 const KEEP_NO_POSITION = {disabled: true};
 
 const RowCountContext = createContext({current: 0});
@@ -32,42 +28,24 @@ function Cell({index, onLayout, ...props}: ComponentProps<typeof View> & {index:
 }
 
 /** A screen's recycling list. */
-export function VirtualList<Item>({
-  data,
-  onEndReached,
-  ...props
-}: FlashListProps<Item> & {data: readonly Item[]}) {
-  const isFocused = useIsFocused();
-  const [viewedStepCount, setViewedStepCount] = useState(0);
-
-  // Rows of a hidden screen can measure zero, and the library would then render them all to fill
-  // the view. So such a list ends shortly after the rows last in view, which keeps its position.
-  const rowLimit = isFocused ? Infinity : (viewedStepCount + 1) * ROW_COUNT_STEP;
-  const rows = useMemo(() => data.slice(0, rowLimit), [data, rowLimit]);
+export function VirtualList<Item>(props: FlashListProps<Item> & {data: readonly Item[]}) {
   // Rows outside the view are left out of the first frame.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   const rowCountRef = useRef(0);
   useLayoutEffect(() => {
-    rowCountRef.current = rows.length;
+    rowCountRef.current = props.data.length;
   });
 
   return (
     <RowCountContext value={rowCountRef}>
       <FlashList
         {...props}
-        data={rows}
         tabIndex={0}
         CellRendererComponent={Cell}
         drawDistance={drawDistance}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_NO_POSITION}
-        onEndReached={isFocused ? onEndReached : undefined}
-        onViewableItemsChanged={({viewableItems}) => {
-          if (isFocused) {
-            setViewedStepCount(Math.round((viewableItems.at(-1)?.index ?? 0) / ROW_COUNT_STEP));
-          }
-        }}
       />
     </RowCountContext>
   );

@@ -25,6 +25,7 @@ export function DueDatesScreen() {
     useDueDatesScreen();
   const {isTimeline, viewSwitch} = useDeadlineView();
   const isFiltered = filterLabels.length > 0;
+  const filterText = filterLabels.join(', ');
 
   const columns: TableColumn<FleetDeadline>[] = [
     {title: t('fleet.due.ship'), flex: 3, renderCell: ({shipName}) => shipName},
@@ -92,12 +93,14 @@ export function DueDatesScreen() {
           isStrip
           tone="blue"
           icon="filter"
-          message={t('fleet.due.activeFilter', {filters: filterLabels.join(', ')})}
+          message={t('fleet.due.activeFilter', {filters: filterText})}
           action={{label: t('common.clear'), onPress: screen.clearFilter}}
         />
       )}
+      {/* The key starts a newly filtered list at its top, where the overdue items are. */}
       {isTimeline ? (
         <FleetTimeline
+          key={filterText}
           resource={resource}
           deadlines={deadlines}
           empty={empty}
@@ -105,6 +108,7 @@ export function DueDatesScreen() {
         />
       ) : (
         <ResourceTable
+          key={filterText}
           header={tools}
           resource={resource}
           items={deadlines}
