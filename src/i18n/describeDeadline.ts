@@ -6,7 +6,7 @@ import {
   type WindowOverlap,
 } from '@keelmark/core';
 
-import {formatWindow} from '@utils/formatting';
+import {formatDateRange, formatWindow} from '@utils/formatting';
 
 import {i18n} from './i18n';
 
@@ -38,5 +38,8 @@ export function describeNextDates(dates: ProposedDates): string {
 }
 
 export function describeOverlap({deadlines, start, end}: WindowOverlap): string {
-  return i18n.t('planning.timeline.overlapSummary', {count: deadlines.length, start, end});
+  return i18n.t('planning.timeline.overlapSummary', {
+    count: deadlines.length,
+    window: formatDateRange(start, end),
+  });
 }

@@ -18,12 +18,17 @@ export function formatOptionalDate(date: CalendarDate | null): string | null {
   return date === null ? null : formatDate(date);
 }
 
+/** Each date has non-breaking spaces, so that a line breaks only between the two. */
+export function formatDateRange(start: CalendarDate, end: CalendarDate): string {
+  return [start, end].map(date => formatDate(date).replace(/ /g, '\u00a0')).join(' – ');
+}
+
 export function formatWindow(item: {
   windowStart: CalendarDate | null;
   windowEnd: CalendarDate | null;
 }): string | null {
   const {windowStart, windowEnd} = item;
-  return windowStart && windowEnd ? `${formatDate(windowStart)} – ${formatDate(windowEnd)}` : null;
+  return windowStart && windowEnd ? formatDateRange(windowStart, windowEnd) : null;
 }
 
 /** Formats the day on which `instant` falls in the device's time zone. */

@@ -31,8 +31,9 @@ export function DeadlineCard({deadline, today, onPress}: DeadlineCardProps) {
   return (
     <RecordCard
       badge={<DeadlineBadge deadline={deadline} today={today} />}
-      reference={shipName ?? t(`enums.deadlineKind.${kind}`)}
-      title={describeDeadline(deadline)}
+      reference={t(`enums.deadlineKind.${kind}`)}
+      title={shipName ?? describeDeadline(deadline)}
+      description={shipName && describeDeadline(deadline)}
       keyDate={t(kind === 'certificate' ? 'ship.expires' : 'ship.due', {date: dueDate})}
       keyDateNote={describeDaysLeft(dueDate, today)}
       footer={

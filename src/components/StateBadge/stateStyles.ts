@@ -29,6 +29,7 @@ export const STATE_STYLES: Record<BadgeState, {tone: Tone; shape: string}> = {
   no_expiry: {tone: 'grey', shape: SHAPES.dash},
   no_due_date: {tone: 'grey', shape: SHAPES.dash},
   no_due_dates: {tone: 'grey', shape: SHAPES.dash},
+  done_until_renewal: {tone: 'grey', shape: SHAPES.disc},
   no_class: {tone: 'grey', shape: SHAPES.dash},
   open: {tone: 'amber', shape: SHAPES.ring},
   cleared: {tone: 'grey', shape: SHAPES.disc},

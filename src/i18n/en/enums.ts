@@ -4,6 +4,7 @@ export const enums = {
   state: {
     ...STATE_LABELS,
     replaced: 'Replaced',
+    done_until_renewal: 'Done until renewal',
     no_due_dates: 'No due dates',
     open: 'Open',
     cleared: 'Cleared',

@@ -41,6 +41,7 @@ export const files = {
   noViewer: 'No app on this device can open this file.',
   saveShip: {
     action: 'Save ship offline',
+    hint: 'Save its certificate copies and reports to read them with no signal.',
     summary_one: '{{count, number}} document · {{sizeBytes, size}}',
     summary_other: '{{count, number}} documents · {{sizeBytes, size}}',
     progress: '{{savedCount, number}} of {{fileCount, number}} saved',

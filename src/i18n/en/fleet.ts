@@ -28,6 +28,7 @@ export const fleet = {
     title: 'Open recommendations',
     empty: 'No open recommendations',
     emptyHint: 'None of your ships has an open recommendation.',
+    overdueCount: '{{count, number}} overdue',
     search: 'Search ship, number or text',
   },
   due: {

@@ -9,7 +9,8 @@ export const planning = {
     overlap: 'Windows overlap',
     firstDue: 'First due {{date, day}}',
     overlapTitle: 'One attendance can cover',
-    overlapSummary: '{{count, number}} surveys, {{start, day}} – {{end, day}}',
+    overlapCaption: 'One attendance can cover {{summary}}',
+    overlapSummary: '{{count, number}} surveys, {{window}}',
   },
   forecast: {
     title: 'Check a date',

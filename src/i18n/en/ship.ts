@@ -37,6 +37,8 @@ export const ship = {
     fileCount_other: '{{count, number}} files',
     currentCount: '{{count, number}} current',
     openCount: '{{count, number}} open',
+    memorandumCount_one: '{{count, number}} memo',
+    memorandumCount_other: '{{count, number}} memos',
     deadlineCount_one: '{{count, number}} due date',
     deadlineCount_other: '{{count, number}} due dates',
   },

@@ -39,7 +39,9 @@ export function FleetTimeline(props: Omit<ComponentProps<typeof Timeline<FleetDe
           overlaps,
           alerts: ship && listShipAlerts(ship, today),
           title: deadlines[0].shipName,
-          caption: [nextDue, ...overlaps.slice(0, 1).map(describeOverlap)].join('\n'),
+          caption: overlaps[0]
+            ? `${nextDue}\n${t('planning.timeline.overlapCaption', {summary: describeOverlap(overlaps[0])})}`
+            : nextDue,
           badge: <StateBadge state={state ?? 'no_due_dates'} />,
         };
       }),

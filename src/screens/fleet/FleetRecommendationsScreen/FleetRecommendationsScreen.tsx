@@ -4,18 +4,25 @@ import {RecommendationCard} from '@components/RecommendationCard/RecommendationC
 import {ResourceList} from '@components/Resource/ResourceList';
 import {Screen} from '@components/Screen/Screen';
 import {SearchField} from '@components/SearchField/SearchField';
+import {joinFacts} from '@utils/formatting';
 import {getId} from '@utils/lists';
 
 import {useFleetRecommendationsScreen} from './useFleetRecommendationsScreen';
 
 export function FleetRecommendationsScreen() {
   const {t} = useTranslation();
-  const {resource, recommendations, searchText, setSearchText, openRecommendation} =
+  const {resource, recommendations, overdueCount, searchText, setSearchText, openRecommendation} =
     useFleetRecommendationsScreen();
   return (
     <Screen
       title={t('fleet.recommendations.title')}
-      subtitle={resource.data && t('fleet.due.itemCount', {count: recommendations.length})}
+      subtitle={
+        resource.data &&
+        joinFacts(
+          t('fleet.due.itemCount', {count: recommendations.length}),
+          overdueCount > 0 && t('fleet.recommendations.overdueCount', {count: overdueCount}),
+        )
+      }
       resource={resource}
     >
       <ResourceList

@@ -24,14 +24,14 @@ export function CertificateScreen({route}: RouteProps<'Certificate'>) {
   return (
     <ShipScreen shipId={shipId} title={t('ship.certificates.detailTitle')} resource={resource}>
       <ResourceView resource={resource}>
-        {({certificate, surveys, continuousItems, otherCopies, linkedCertificates}) => (
+        {({certificate, status, surveys, otherCopies, linkedCertificates}) => (
           <>
             <CertificateSummary certificate={certificate} />
             {surveys.length > 0 && (
               <InfoCard icon="clipboard-pulse" title={t('ship.status.periodicalSurveys')}>
                 <RowGroup>
                   {surveys.map(survey => (
-                    <SurveyRow key={survey.id} survey={survey} shipItems={continuousItems} />
+                    <SurveyRow key={survey.id} survey={survey} records={status} />
                   ))}
                 </RowGroup>
               </InfoCard>

@@ -5,13 +5,13 @@ import {findById} from '@utils/lists';
 export function useCertificateScreen(shipId: string, certificateId: string) {
   const documents = useShipList(shipId, 'documents').data ?? [];
   return selectResource(useShipStatus(shipId), status => {
-    const {certificates, periodicalSurveys, continuousItems} = status;
+    const {certificates, periodicalSurveys} = status;
     const certificate = findById(certificates, certificateId);
     return (
       certificate && {
         certificate,
         surveys: periodicalSurveys.filter(survey => survey.certificateId === certificateId),
-        continuousItems,
+        status,
         otherCopies: documents.filter(
           copy => copy.certificateId === certificateId && copy.id !== certificate.documentId,
         ),

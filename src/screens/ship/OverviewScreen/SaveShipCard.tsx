@@ -55,6 +55,7 @@ export function SaveShipCard({status}: {status: ShipStatus}) {
           />
         )}
       </Row>
+      {!isRequested && !isOffline && <Text variant="small">{t('files.saveShip.hint')}</Text>}
       {!isRequested && isOffline && (
         <Fact icon="cloud-off" color="amber" text={t('common.needsConnection')} />
       )}

@@ -1,4 +1,9 @@
-import {isCurrentCertificate, listDeadlines, type ShipStatus} from '@keelmark/core';
+import {
+  isCurrentCertificate,
+  isOpenRecommendation,
+  listDeadlines,
+  type ShipStatus,
+} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
 import {describeAbsence} from '@components/Resource/ResourcePlaceholder';
@@ -14,6 +19,8 @@ import {useShipNavigation} from '../shared/useShipNavigation';
 function useTileCaptions(status: ShipStatus): Record<Exclude<ShipTabName, 'Overview'>, string> {
   const {t} = useTranslation();
   const {ship, lastVisit, certificates, periodicalSurveys, recommendations} = status;
+  const recommendationCount = recommendations.filter(isOpenRecommendation).length;
+  const memorandumCount = recommendations.filter(isOpenItem).length - recommendationCount;
 
   function describeCount(
     unit: 'file' | 'visit' | 'checklist' | 'report',
@@ -30,9 +37,10 @@ function useTileCaptions(status: ShipStatus): Record<Exclude<ShipTabName, 'Overv
       count: certificates.filter(isCurrentCertificate).length,
     }),
     Schedule: t('ship.overview.deadlineCount', {count: listDeadlines(status).length}),
-    Recommendations: t('ship.overview.openCount', {
-      count: recommendations.filter(isOpenItem).length,
-    }),
+    Recommendations:
+      recommendationCount === 0 && memorandumCount > 0
+        ? t('ship.overview.memorandumCount', {count: memorandumCount})
+        : t('ship.overview.openCount', {count: recommendationCount}),
     Endorsement: lastVisit ? formatDate(lastVisit.date) : t('ship.overview.count', {count: 0}),
     Attachments: describeCount('file', useShipList(ship.id, 'attachments')),
     History: describeCount('visit', useShipList(ship.id, 'surveys')),

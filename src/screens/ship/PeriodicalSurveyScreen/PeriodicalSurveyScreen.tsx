@@ -9,11 +9,10 @@ import type {RouteProps} from '@routes/routeTypes';
 import {formatOptionalDate, formatWindow} from '@utils/formatting';
 
 import {ContinuousItemsRow} from '../shared/ContinuousItemsRow';
-import {DueSummary} from '../shared/DueSummary';
 import {HeroCard} from '../shared/HeroCard';
 import {RecordFooter} from '../shared/RecordFooter';
 import {ShipScreen} from '../shared/ShipScreen';
-import {getSurveyDates} from '../shared/surveyDates';
+import {SurveyState} from '../shared/SurveyState';
 import {useShipNavigation} from '../shared/useShipNavigation';
 import {usePeriodicalSurveyScreen} from './usePeriodicalSurveyScreen';
 
@@ -26,12 +25,12 @@ export function PeriodicalSurveyScreen({route}: RouteProps<'PeriodicalSurvey'>) 
   return (
     <ShipScreen shipId={shipId} title={t('ship.surveys.detailTitle')} resource={resource}>
       <ResourceView resource={resource}>
-        {({survey, certificate, items}) => (
+        {({status, survey, certificate, items}) => (
           <>
             <HeroCard
               icon="clipboard-pulse"
               title={survey.name}
-              badges={<DueSummary dates={getSurveyDates(survey, items)} isDraft={survey.draft} />}
+              badges={<SurveyState survey={survey} records={status} />}
             />
             <InfoCard icon="information" title={t('ship.details')}>
               <InfoRow label={t('fields.lastDate')} value={formatOptionalDate(survey.lastDate)} />

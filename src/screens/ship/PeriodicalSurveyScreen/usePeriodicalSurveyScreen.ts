@@ -5,17 +5,15 @@ import {findById} from '@utils/lists';
 import {listSurveyItems} from '../shared/surveyDates';
 
 export function usePeriodicalSurveyScreen(shipId: string, surveyId: string) {
-  return selectResource(
-    useShipStatus(shipId),
-    ({periodicalSurveys, certificates, continuousItems}) => {
-      const survey = findById(periodicalSurveys, surveyId);
-      return (
-        survey && {
-          survey,
-          certificate: findById(certificates, survey.certificateId),
-          items: listSurveyItems(survey, continuousItems),
-        }
-      );
-    },
-  );
+  return selectResource(useShipStatus(shipId), status => {
+    const survey = findById(status.periodicalSurveys, surveyId);
+    return (
+      survey && {
+        status,
+        survey,
+        certificate: findById(status.certificates, survey.certificateId),
+        items: listSurveyItems(survey, status.continuousItems),
+      }
+    );
+  });
 }

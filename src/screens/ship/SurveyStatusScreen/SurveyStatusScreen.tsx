@@ -56,13 +56,13 @@ export function SurveyStatusScreen({shipId}: ShipTabProps) {
                     <Text variant="strong">{count}</Text>
                   </Row>
                 ))}
-                {status.unendorsed.map(({id, title}) => (
+                {status.invalidCertificates.map(({id, title, validity}) => (
                   <ListRow
                     key={id}
                     icon="alert-octagon"
                     tone="red"
-                    title={t('enums.alert.endorsement_missed')}
-                    subtitle={title}
+                    title={title}
+                    subtitle={t(`files.validity.${validity}`)}
                     onPress={() => openCertificate(id)}
                   />
                 ))}
@@ -93,7 +93,7 @@ export function SurveyStatusScreen({shipId}: ShipTabProps) {
             <InfoCard icon="clipboard-pulse" title={t('ship.status.periodicalSurveys')}>
               <RowGroup emptyMessage={t('ship.status.noPeriodicalSurveys')}>
                 {status.periodicalSurveys.map(survey => (
-                  <SurveyRow key={survey.id} survey={survey} shipItems={status.continuousItems} />
+                  <SurveyRow key={survey.id} survey={survey} records={status} />
                 ))}
               </RowGroup>
             </InfoCard>

@@ -1,4 +1,4 @@
-import {groupBy, isEndorsementMissed} from '@keelmark/core';
+import {getCertificateValidity, groupBy, isCurrentCertificate} from '@keelmark/core';
 
 import type {BadgeState} from '@components/StateBadge/stateStyles';
 import {isOpenItem} from '@domain/ship/shipSections';
@@ -35,7 +35,13 @@ export function useSurveyStatusScreen(shipId: string) {
       })).filter(({count}) => count > 0),
       continuousSurveys: status.periodicalSurveys.filter(({id}) => surveyIdsWithItems.has(id)),
       openItems: status.recommendations.filter(isOpenItem),
-      unendorsed: counted.filter(certificate => isEndorsementMissed(certificate, today)),
+      invalidCertificates: counted
+        .filter(isCurrentCertificate)
+        .map(certificate => ({
+          ...certificate,
+          validity: getCertificateValidity(certificate, today),
+        }))
+        .filter(({validity}) => validity !== 'valid'),
     };
   });
 }

@@ -1,17 +1,13 @@
 import type {DueDates} from '@keelmark/core';
 
 import {DeadlineBadge} from '@components/DeadlineCard/DeadlineCard';
-import {StateBadge} from '@components/StateBadge/StateBadge';
 import {Text} from '@components/Text/Text';
 import {describeDaysLeft} from '@i18n/describeDeadline';
 import {useToday} from '@store/clockStore';
 
 /** A state badge followed by the days left. */
-export function DueSummary({dates, isDraft}: {dates: DueDates; isDraft?: boolean}) {
+export function DueSummary({dates}: {dates: DueDates}) {
   const today = useToday();
-  if (isDraft) {
-    return <StateBadge state="draft" />;
-  }
   return (
     <>
       <DeadlineBadge deadline={dates} today={today} />

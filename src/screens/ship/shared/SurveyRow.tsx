@@ -1,31 +1,25 @@
-import type {ContinuousItem, PeriodicalSurvey} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
 import {ListRow} from '@components/ListRow/ListRow';
 import {joinFacts} from '@utils/formatting';
 
-import {DueSummary} from './DueSummary';
 import {getSurveyDates} from './surveyDates';
+import {SurveyState, type SurveyProps} from './SurveyState';
 import {useShipNavigation} from './useShipNavigation';
 
-interface SurveyRowProps {
-  survey: PeriodicalSurvey;
-  shipItems: readonly ContinuousItem[];
-}
-
-export function SurveyRow({survey, shipItems}: SurveyRowProps) {
+export function SurveyRow({survey, records}: SurveyProps) {
   const {t} = useTranslation();
   const {id, shipId, name, lastDate} = survey;
-  const dates = getSurveyDates(survey, shipItems);
+  const {dueDate} = getSurveyDates(survey, records.continuousItems);
   const {openSurvey} = useShipNavigation(shipId);
   return (
     <ListRow
       title={name}
       subtitle={joinFacts(
         lastDate && t('ship.status.last', {date: lastDate}),
-        dates.dueDate && t('ship.status.next', {date: dates.dueDate}),
+        dueDate && t('ship.status.next', {date: dueDate}),
       )}
-      footer={<DueSummary dates={dates} isDraft={survey.draft} />}
+      footer={<SurveyState survey={survey} records={records} />}
       onPress={() => openSurvey(id)}
     />
   );

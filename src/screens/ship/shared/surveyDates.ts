@@ -1,9 +1,13 @@
 import {
   findEarliestDate,
+  proposeSurveyDates,
+  type Certificate,
   type ContinuousItem,
   type DueDates,
   type PeriodicalSurvey,
 } from '@keelmark/core';
+
+import {findById} from '@utils/lists';
 
 export function listSurveyItems(
   survey: PeriodicalSurvey,
@@ -22,4 +26,18 @@ export function getSurveyDates(
   shipItems: readonly ContinuousItem[],
 ): DueDates {
   return survey.dueDate === null ? getFirstItemDates(listSurveyItems(survey, shipItems)) : survey;
+}
+
+/** True when the cycle of the survey's certificate needs no further survey of its kind. */
+export function isDoneUntilRenewal(
+  {cycleKind, certificateId, lastDate}: PeriodicalSurvey,
+  certificates: readonly Certificate[],
+): boolean {
+  const expiryDate = findById(certificates, certificateId)?.expiryDate;
+  if (!lastDate || !expiryDate || !cycleKind || cycleKind === 'renewal') {
+    return false;
+  }
+  return (
+    proposeSurveyDates(cycleKind, {expiryDate, lastDate, referenceDate: lastDate}).dueDate === null
+  );
 }
