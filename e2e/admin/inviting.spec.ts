@@ -9,9 +9,9 @@ test('a missing company is added without leaving the invitation', async ({page})
   await openConsole(page, '/user');
   await fillFields(page, {'E-mail': generateEmail()});
 
-  await getButton(page, 'New company').click();
-  await fillFields(page, {Name: 'Petrel Lines'});
-  await saveForm(page);
+  await getButton(page, 'Company: Choose…').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Petrel Lines');
+  await getButton(page, 'Add “Petrel Lines”').click();
   await expect(getButton(page, 'Company: Petrel Lines')).toBeVisible();
   await getButton(page, 'Send invitation').click();
 

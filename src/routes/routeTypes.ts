@@ -55,9 +55,8 @@ export type AdminRoutes = {
   ShipAccess: {shipId: string};
   VisitEditor: {shipId: string; visitId: string};
   PublishVisit: {shipId: string; visitId: string};
-  /** With `returnTo`, that form receives the new company as its `companyId`. */
-  CompanyForm: (FormParams & {returnTo?: 'UserForm'}) | undefined;
-  UserForm: (FormParams & {companyId?: string}) | undefined;
+  CompanyForm: FormParams | undefined;
+  UserForm: FormParams | undefined;
   ShipForm: FormParams | undefined;
   GrantForm: Partial<ShipFormParams & {companyId: string}> | undefined;
   ClassForm: {shipId: string};

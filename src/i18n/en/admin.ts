@@ -75,6 +75,10 @@ export const admin = {
     losesAccess: 'Saving ends the access of: {{names}}',
     grantOffer: 'Give {{name}} access to this ship',
   },
+  company: {
+    notFound: 'No company found. Type its full name to add it.',
+    add: 'Add “{{name}}”',
+  },
   users: {
     invited: 'Invited',
     active: 'Active',

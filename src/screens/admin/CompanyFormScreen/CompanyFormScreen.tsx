@@ -1,5 +1,4 @@
 import {COMPANY_KINDS, createCompanySchema} from '@keelmark/core';
-import {StackActions, useNavigation} from '@react-navigation/native';
 
 import type {RouteProps} from '@routes/routeTypes';
 
@@ -8,20 +7,13 @@ import {RecordFormScreen} from '../forms/RecordFormScreen';
 import {RecordLoader, type RecordFormProps} from '../forms/RecordLoader';
 import {useRecordForm} from '../forms/useRecordForm';
 
-function CompanyForm({record, returnTo}: RecordFormProps<'company'> & {returnTo?: string}) {
-  const navigation = useNavigation();
+function CompanyForm({record}: RecordFormProps<'company'>) {
   const form = useRecordForm({
     entity: 'company',
     record,
     schema: createCompanySchema,
     defaults: {name: null, kind: 'owner'},
     create: '/companies',
-    onCreated: ({id}) =>
-      navigation.dispatch(
-        returnTo
-          ? StackActions.popTo(returnTo, {companyId: id}, {merge: true})
-          : StackActions.pop(),
-      ),
   });
   return (
     <RecordFormScreen form={form}>
@@ -34,7 +26,7 @@ function CompanyForm({record, returnTo}: RecordFormProps<'company'> & {returnTo?
 export function CompanyFormScreen({route}: RouteProps<'CompanyForm'>) {
   return (
     <RecordLoader {...route.params} entity="company">
-      {props => <CompanyForm {...props} returnTo={route.params?.returnTo} />}
+      {props => <CompanyForm {...props} />}
     </RecordLoader>
   );
 }

@@ -49,12 +49,14 @@ function ShipForm({record}: RecordFormProps<'ship'>) {
       <DirectoryInput
         name="ownerCompanyId"
         entity="company"
+        newCompanyKind="owner"
         isOptional
         known={record && {id: record.ownerCompanyId, label: record.ownerCompanyName}}
       />
       <DirectoryInput
         name="managerCompanyId"
         entity="company"
+        newCompanyKind="manager"
         isOptional
         known={record && {id: record.managerCompanyId, label: record.managerCompanyName}}
       />

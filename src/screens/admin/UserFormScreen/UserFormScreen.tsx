@@ -1,5 +1,4 @@
 import {ROLES} from '@keelmark/core';
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/Button/Button';
@@ -11,15 +10,13 @@ import {DirectoryInput, FlagInput} from '../forms/choiceInputs';
 import {BooleanInput, OptionInput, StringInput} from '../forms/inputs';
 import {RecordFormScreen} from '../forms/RecordFormScreen';
 import {RecordLoader, type RecordFormProps} from '../forms/RecordLoader';
-import {describeAction} from '../shared/describeAction';
 import {NoGrantsNotice} from './NoGrantsNotice';
 import {useUserForm} from './useUserForm';
 
-function UserForm({record, newCompanyId}: RecordFormProps<'user'> & {newCompanyId?: string}) {
+function UserForm({record}: RecordFormProps<'user'>) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {form, companyId, needsCompany, needsFlag, endsOwnGrants, isEmailChanged, invitation} =
-    useUserForm(record, newCompanyId);
+  const {form, companyId, companyKind, needsFlag, endsOwnGrants, isEmailChanged, invitation} =
+    useUserForm(record);
   return (
     // Once a user has signed in, the logs may name them, so they are deactivated, not deleted.
     <RecordFormScreen
@@ -33,25 +30,15 @@ function UserForm({record, newCompanyId}: RecordFormProps<'user'> & {newCompanyI
         hint={record ? undefined : t('admin.users.inviteHint')}
       />
       <OptionInput name="role" values={ROLES} isOptional />
-      {needsCompany && (
+      {companyKind && (
         <DirectoryInput
           name="companyId"
           entity="company"
+          newCompanyKind={companyKind}
           known={record && {id: record.companyId, label: record.companyName}}
         />
       )}
-      {needsCompany &&
-        (companyId ? (
-          <NoGrantsNotice companyId={companyId} />
-        ) : (
-          <Button
-            variant="text"
-            isCompact
-            icon="plus"
-            label={describeAction('new', 'company')}
-            onPress={() => navigation.navigate('CompanyForm', {returnTo: 'UserForm'})}
-          />
-        ))}
+      {companyKind && companyId !== null && <NoGrantsNotice companyId={companyId} />}
       {needsFlag && <FlagInput />}
       {endsOwnGrants && <Notice tone="amber" message={t('admin.users.scopeWarning')} />}
       {record && <BooleanInput name="active" hint={t('admin.users.activeHint')} />}
@@ -73,7 +60,7 @@ function UserForm({record, newCompanyId}: RecordFormProps<'user'> & {newCompanyI
 export function UserFormScreen({route}: RouteProps<'UserForm'>) {
   return (
     <RecordLoader {...route.params} entity="user">
-      {props => <UserForm {...props} newCompanyId={route.params?.companyId} />}
+      {props => <UserForm {...props} />}
     </RecordLoader>
   );
 }

@@ -1,5 +1,4 @@
-import {COMPANY_ROLES, createUserSchema, type User} from '@keelmark/core';
-import {useEffect, useEffectEvent} from 'react';
+import {COMPANY_KINDS, createUserSchema, type User} from '@keelmark/core';
 import {useTranslation} from 'react-i18next';
 
 import {useRecordWrites} from '@domain/admin/useCases/useRecordWrites';
@@ -8,8 +7,7 @@ import {showToast} from '@store/toastStore';
 
 import {useFormValue, useRecordForm} from '../forms/useRecordForm';
 
-/** `newCompanyId` is a company that was added from this form, which becomes the user's. */
-export function useUserForm(record: User | undefined, newCompanyId: string | undefined) {
+export function useUserForm(record: User | undefined) {
   const {t} = useTranslation();
   const {resendInvitation} = useRecordWrites();
   const form = useRecordForm({
@@ -20,13 +18,6 @@ export function useUserForm(record: User | undefined, newCompanyId: string | und
     create: '/users',
     savedMessage: record ? undefined : t('admin.users.invitationSent'),
   });
-  const chooseCompany = useEffectEvent((id: string) => form.fillValues({companyId: id}));
-  useEffect(() => {
-    if (newCompanyId) {
-      chooseCompany(newCompanyId);
-    }
-  }, [newCompanyId]);
-
   const email = useFormValue(form, 'email');
   const role = useFormValue(form, 'role');
   const companyId = useFormValue(form, 'companyId');
@@ -34,7 +25,8 @@ export function useUserForm(record: User | undefined, newCompanyId: string | und
   return {
     form,
     companyId,
-    needsCompany: COMPANY_ROLES.some(companyRole => companyRole === role),
+    /** Undefined for a role that belongs to no company. */
+    companyKind: COMPANY_KINDS.find(kind => kind === role),
     isEmailChanged: email !== record?.email,
     needsFlag: role === 'flag',
     endsOwnGrants:

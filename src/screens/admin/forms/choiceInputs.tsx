@@ -51,8 +51,9 @@ export function CertificateInput({
 export function DirectoryInput({
   entity,
   known,
+  newCompanyKind,
   ...props
-}: FormFieldProps & Pick<DirectoryFieldProps, 'entity' | 'known'>) {
+}: FormFieldProps & Pick<DirectoryFieldProps, 'entity' | 'known' | 'newCompanyKind'>) {
   const {value, setValue, fieldProps} = useFormField(props);
   return (
     <DirectoryField
@@ -60,6 +61,7 @@ export function DirectoryInput({
       isDisabled={props.isDisabled}
       entity={entity}
       known={known}
+      newCompanyKind={newCompanyKind}
       value={value}
       onChange={setValue}
     />

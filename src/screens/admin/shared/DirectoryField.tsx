@@ -1,3 +1,4 @@
+import type {Company} from '@keelmark/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -6,6 +7,7 @@ import {describeAbsence} from '@components/Resource/ResourcePlaceholder';
 import {useRecord} from '@domain/admin/useCases/useRecord';
 
 import {DIRECTORY_ENDPOINTS, toChoice, type DirectoryEntity} from './directory';
+import {NewCompanyOffer} from './NewCompanyOffer';
 import {RemoteChoiceList} from './RemoteChoiceList';
 
 export interface DirectoryFieldProps extends Omit<
@@ -16,10 +18,19 @@ export interface DirectoryFieldProps extends Omit<
   value: string | null | undefined;
   /** A label that the caller already has, which saves requesting it. */
   known?: {id: string | null; label: string | null};
+  /** Offers to add a company of this kind when the search finds none. */
+  newCompanyKind?: Company['kind'];
   onChange: (id: string | null) => void;
 }
 
-export function DirectoryField({entity, value, known, onChange, ...props}: DirectoryFieldProps) {
+export function DirectoryField({
+  entity,
+  value,
+  known,
+  newCompanyKind,
+  onChange,
+  ...props
+}: DirectoryFieldProps) {
   const {t} = useTranslation();
   const [latestChoice, setLatestChoice] = useState(known);
   const knownLabel = latestChoice?.id === value ? latestChoice?.label : undefined;
@@ -43,6 +54,10 @@ export function DirectoryField({entity, value, known, onChange, ...props}: Direc
           searchLabel={t('common.search')}
           toChoice={toChoice}
           onChoose={choose}
+          renderEmpty={
+            newCompanyKind &&
+            (name => <NewCompanyOffer name={name} kind={newCompanyKind} onAdded={choose} />)
+          }
         />
       )}
     />
