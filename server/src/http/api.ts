@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {hash, randomUUID} from 'node:crypto';
 import compress, {type FastifyCompressOptions} from '@fastify/compress';
 import etag from '@fastify/etag';
 import multipart from '@fastify/multipart';
@@ -71,7 +71,7 @@ export async function createApi(
   await api.register(multipart);
   await api.register(swagger, openApiOptions);
   // Weak, because one tag covers every content encoding of a body.
-  await api.register(etag, {weak: true});
+  await api.register(etag, {weak: true, hashFn: body => hash('sha1', body, 'base64')});
   await api.register(compress, COMPRESSION_OPTIONS);
 
   // Many clients set Content-Type on an empty body, which Fastify would then fail to parse.
