@@ -59,7 +59,7 @@ test("the fleet's timeline has a row a ship, and a tap on a mark opens its item"
   await factory.createCertificate(suspendedShip, {expiryDate: '2029-01-01', status: 'suspended'});
   await openTimeline(page, owner, '/due');
   await expect(page.getByTestId('timeline-row')).toHaveText([
-    new RegExp(`^${ship.name}.*2 surveys, 1 Jun 2027`, 's'),
+    new RegExp(`^${ship.name}.*2 surveys, 1\\sJun\\s2027`, 's'),
     new RegExp(`^${suspendedShip.name}.*Certificate suspended`),
   ]);
 

@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
-import {getRelativeDate} from '../../dev/fakeApi/seed/builders';
+import {buildPeriodicalSurvey, getRelativeDate} from '../../dev/fakeApi/seed/builders';
 import {SEED_EMAILS, SEED_IDS} from '../../dev/fakeApi/seed/seedConstants';
 import {
   expectNoText,
@@ -88,6 +88,28 @@ test('a continuous survey with no date of its own is overdue when an item is', a
   expect(await screen.findByTestId('hero-card')).toHaveTextContent(/3 days overdue/);
 });
 
+describe('an annual survey with no due date', () => {
+  test.each([
+    ['2029-06-01', 'Done until renewal'],
+    ['2028-06-01', 'No due date'],
+  ])('last done on %s, before an expiry of 2030-06-15, reads "%s"', async (lastDate, label) => {
+    const certificateId = SEED_IDS.classCertificate;
+    api.tables.certificates.find(({id}) => id === certificateId).expiryDate = '2030-06-15';
+    const survey = buildPeriodicalSurvey({
+      shipId: SEED_IDS.albatross,
+      name: 'Class annual survey',
+      cycleKind: 'annual',
+      certificateId,
+      lastDate,
+    });
+    api.tables.periodicalSurveys.push(survey);
+
+    await launchSignedIn(`${SHIP_PATH}/surveys/${survey.id}`);
+
+    await expectText(label);
+  });
+});
+
 describe('a certificate', () => {
   async function disconnectApi() {
     api.switches.isNetworkDown = true;
@@ -100,6 +122,15 @@ describe('a certificate', () => {
     await launchSignedIn(CERTIFICATE_PATH);
 
     expect(await screen.findByTestId('hero-card')).not.toHaveTextContent(/days left/);
+  });
+
+  test('is named on Survey status while it is suspended', async () => {
+    api.tables.certificates.find(({id}) => id === SEED_IDS.classCertificate).status = 'suspended';
+    await launchSignedIn(`${SHIP_PATH}/status`);
+
+    fireEvent.press(await screen.findByText('Suspended. This certificate is not in force.'));
+
+    expect(await screen.findByRole('heading', {name: 'Certificate of Class'})).toBeOnTheScreen();
   });
 
   test('says offline that a copy that was never opened is missing', async () => {
