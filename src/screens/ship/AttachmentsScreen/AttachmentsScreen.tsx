@@ -26,7 +26,7 @@ export function AttachmentsScreen({shipId}: ShipTabProps) {
       shipId={shipId}
       title={t('ship.tabs.Attachments')}
       resource={resource}
-      floatingButton={isCompanyUser ? addButton : undefined}
+      floatingButton={isCompanyUser && screen.hasAccess ? addButton : undefined}
     >
       {isOffline && (
         <Notice isStrip tone="grey" icon="pencil-off" message={t('attachments.readOnly')} />

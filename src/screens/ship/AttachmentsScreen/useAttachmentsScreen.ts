@@ -20,6 +20,7 @@ export function useAttachmentsScreen(shipId: string) {
     resource,
     isOffline: useIsOffline(),
     isCompanyUser: useHasRole(COMPANY_ROLES),
+    hasAccess: resource.failure !== 'forbidden' && resource.failure !== 'not_found',
     isFull: (resource.data?.length ?? 0) >= MAX_ATTACHMENT_COUNT,
     openAdd: () => navigation.navigate('AddAttachment', {shipId}),
     openFile: ({id}: Attachment) => navigation.navigate('Attachment', {shipId, attachmentId: id}),
