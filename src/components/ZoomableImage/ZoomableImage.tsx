@@ -1,6 +1,6 @@
 import {Image} from 'expo-image';
-import {useState} from 'react';
-import {ScrollView} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {ResumableZoom, type ResumableZoomRefType} from 'react-native-zoom-toolkit';
 
 import {Box} from '../Box/Box';
 
@@ -16,21 +16,23 @@ interface ZoomableImageProps {
 
 export function ZoomableImage({uri, label, zoom, onError}: ZoomableImageProps) {
   const [size, setSize] = useState({width: 0, height: 0});
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+  useEffect(() => zoomRef.current?.zoom(zoom), [zoom]);
+
   return (
-    <Box flex={1} onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}>
-      <ScrollView maximumZoomScale={MAX_PINCH_SCALE}>
-        <ScrollView horizontal>
-          <Image
-            source={{uri}}
-            accessibilityLabel={label}
-            contentFit="contain"
-            cachePolicy="none"
-            allowDownscaling={false}
-            onError={onError}
-            style={{width: size.width * zoom, height: size.height * zoom}}
-          />
-        </ScrollView>
-      </ScrollView>
+    <Box flex={1} overflow="hidden" onLayout={({nativeEvent}) => setSize(nativeEvent.layout)}>
+      <ResumableZoom ref={zoomRef} maxScale={MAX_PINCH_SCALE}>
+        <Image
+          source={{uri}}
+          accessibilityLabel={label}
+          contentFit="contain"
+          cachePolicy="none"
+          allowDownscaling={false}
+          draggable={false}
+          onError={onError}
+          style={{width: size.width, height: size.height}}
+        />
+      </ResumableZoom>
     </Box>
   );
 }
