@@ -1,4 +1,5 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {SEED_EMAILS, SEED_IDS} from '../../dev/fakeApi/seed/seedConstants';
 import {TEST_PASSWORD} from '../../dev/support/testLogins';
@@ -110,6 +111,19 @@ describe('the fleet screens', () => {
     await expectNoText('Intermediate survey');
     await expectText('Safety Radio Certificate');
   });
+});
+
+test("VoiceOver is told a field's error", async () => {
+  launchApp('/sign-in');
+
+  await submitSignIn('');
+
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'E-mail · Required',
+      {queue: true},
+    ),
+  );
 });
 
 describe('the target screen', () => {

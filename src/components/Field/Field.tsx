@@ -1,7 +1,9 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {useAnnouncement} from '@hooks/useAnnouncement';
 import {LAYOUT, type ColorName} from '@theme/theme';
+import {joinFacts} from '@utils/formatting';
 
 import {Box, type BoxStyleProps} from '../Box/Box';
 import {Row} from '../Row/Row';
@@ -23,6 +25,7 @@ export function Field({
   children,
 }: Partial<FieldProps> & {children: ReactNode}) {
   const {t} = useTranslation();
+  useAnnouncement(error && joinFacts(label, error));
   return (
     <Box gap="xxs">
       {label !== undefined && (

@@ -1,3 +1,4 @@
+import {useAnnouncement} from '@hooks/useAnnouncement';
 import {getTint, type Tone} from '@theme/theme';
 
 import {Icon, type IconName} from '../Icon/Icon';
@@ -23,6 +24,7 @@ interface NoticeProps {
 }
 
 export function Notice({tone, message, icon = DEFAULT_ICONS[tone], action, isStrip}: NoticeProps) {
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <Row
       role={tone === 'red' ? 'alert' : 'status'}
