@@ -1,3 +1,5 @@
+import {reportWriteFailure} from '@store/storageStore';
+
 import type {KeyValueStorage} from './device/device';
 
 const ROOT_SEGMENT = 'account';
@@ -14,12 +16,13 @@ export function readJson(storage: KeyValueStorage, key: string): unknown {
   return json === undefined ? undefined : JSON.parse(json);
 }
 
-/** Logs a failure, such as a full disk, so that the caller carries on with `value` in memory. */
+/** Reports a failure, such as a full disk, so that the caller carries on with `value` in memory. */
 export function writeJson(storage: KeyValueStorage, key: string, value: unknown): void {
   try {
     storage.setString(key, JSON.stringify(value));
   } catch (error) {
     console.warn(`Failed to store an entry: key=${key}`, error);
+    reportWriteFailure();
   }
 }
 

@@ -67,16 +67,23 @@ describe('with nothing cached', () => {
     await expectText('Albatross');
   });
 
-  test('a full disk does not keep fetched records off the screen', async () => {
-    jest.spyOn(console, 'warn').mockImplementation();
-    jest.spyOn(device.storage, 'setString').mockImplementation(() => {
-      throw new Error('No space left on device');
+  describe('with a full disk', () => {
+    beforeEach(() => {
+      jest.spyOn(console, 'warn').mockImplementation();
+      jest.spyOn(device.storage, 'setString').mockImplementation(() => {
+        throw new Error('No space left on device');
+      });
+      api.switches.expireAccessTokens();
+      launchApp(SHIP_PATH);
     });
-    api.switches.expireAccessTokens();
 
-    launchApp(SHIP_PATH);
+    test('fetched records are shown', async () => {
+      await expectText('Storvik Verft');
+    });
 
-    await expectText('Storvik Verft');
+    test('the user is told that they are not saved', async () => {
+      await expectText(/^Some records could not be saved/);
+    });
   });
 
   test('the first page of the due dates is called incomplete, not changed', async () => {

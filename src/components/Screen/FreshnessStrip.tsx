@@ -1,12 +1,14 @@
 import {useTranslation} from 'react-i18next';
 
 import type {ResourceState} from '@infra/resourceState';
+import {useStorageStore} from '@store/storageStore';
 
 import {Notice} from '../Notice/Notice';
 
-/** Says so whenever the data on screen may not be the whole, current record. */
+/** Says so whenever the data on screen may not be the whole, current, stored record. */
 export function FreshnessStrip({resource}: {resource: ResourceState<unknown>}) {
   const {t} = useTranslation();
+  const hasWriteFailed = useStorageStore(state => state.hasWriteFailed);
   const {data, fetchedAt, failure, isOutdated, isComplete, isFetching, refresh} = resource;
   if (data === undefined || fetchedAt === null || failure === 'forbidden') {
     return null;
@@ -32,6 +34,7 @@ export function FreshnessStrip({resource}: {resource: ResourceState<unknown>}) {
           action={retry}
         />
       )}
+      {hasWriteFailed && <Notice isStrip tone="amber" message={t('common.notStored')} />}
       {isOutdated && (
         <Notice
           isStrip

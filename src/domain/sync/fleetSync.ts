@@ -6,6 +6,7 @@ import type {Account} from '@infra/account';
 import {runInBackground} from '@infra/backgroundTask';
 import {queryKeys, type ShipSection} from '@infra/queryKeys';
 import {readEntry, type createPersistedQuery} from '@infra/resourceCache';
+import {useStorageStore} from '@store/storageStore';
 
 import {isFileSaved, listFilesToKeep, saveShipFiles} from '../files/savedShips';
 import {
@@ -104,7 +105,10 @@ export class FleetSync {
         return;
       }
     }
-    this.account.storage.write(getSyncedRevisionKey(id), revision);
+    // This small write can succeed although a section's did not.
+    if (!useStorageStore.getState().hasWriteFailed) {
+      this.account.storage.write(getSyncedRevisionKey(id), revision);
+    }
   }
 
   private resumeShipFiles(shipId: string): void {

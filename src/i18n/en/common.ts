@@ -27,6 +27,8 @@ export const common = {
   unexpectedError: 'Something went wrong. Try again.',
   offlineSince: 'Offline — last updated {{fetchedAt, timestamp}}',
   updateFailed: 'Could not update — last updated {{fetchedAt, timestamp}}',
+  notStored:
+    'Some records could not be saved for offline use. Free some space, then restart the app.',
   outdated: 'These records have changed since they were downloaded.',
   updating: 'These records have changed. Updating…',
   incomplete: 'Only part of this list is downloaded. Counts and searches are incomplete.',

@@ -6,6 +6,7 @@ import axios from 'axios';
 import {SessionService} from '@domain/session/sessionService';
 import {reportReachability} from '@store/connectivityStore';
 import {useSessionStore} from '@store/sessionStore';
+import {useStorageStore} from '@store/storageStore';
 import {dismissToast} from '@store/toastStore';
 
 import {SEED_EMAILS} from '../../../dev/fakeApi/seed/seedConstants';
@@ -39,6 +40,7 @@ export function setUpTestContext() {
     });
     loggedErrors = [];
     reportReachability(true);
+    useStorageStore.setState({hasWriteFailed: false});
     dismissToast();
     api = await startFakeApi();
     device = createMemoryDevice();
