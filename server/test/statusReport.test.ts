@@ -131,7 +131,7 @@ describe.each([
   ['prose', 'Crop and renew the wasted shell plating. '],
   ['one word', 'W'],
   ['many lines', 'a\r\n'],
-  ['Chinese', '长江，'],
+  ['one word in two fonts', '✠A'],
   ['missing glyphs', 'ก b '],
 ])('with 300 items and %s at the maximum length of each field', (_name, pattern) => {
   const generateText = length => ''.padEnd(length, pattern);

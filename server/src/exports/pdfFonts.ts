@@ -5,10 +5,9 @@ import {create as parseFont, type Font} from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
-/** These packages export only their entry point, beside whose directory are the font files. */
-function resolveNotoFont(packageName: string, fileName: string): string {
-  return path.resolve(require.resolve(packageName), '../../fonts', fileName);
-}
+// These packages export only their entry point, beside whose directory are the font files.
+const HAN_DIRECTORY = path.resolve(require.resolve('@embedpdf/fonts-sc'), '../../fonts');
+const KOREAN_DIRECTORY = path.resolve(require.resolve('@embedpdf/fonts-kr'), '../../fonts');
 
 /** A character is printed in the first family that has it. */
 export const FONT_FAMILIES = {
@@ -24,12 +23,12 @@ export const FONT_FAMILIES = {
   },
   /** Simplified and traditional Chinese, and Japanese. */
   NotoHan: {
-    normal: resolveNotoFont('@embedpdf/fonts-sc', 'NotoSansHans-Regular.otf'),
-    bold: resolveNotoFont('@embedpdf/fonts-sc', 'NotoSansHans-Medium.otf'),
+    normal: path.join(HAN_DIRECTORY, 'NotoSansHans-Regular.otf'),
+    bold: path.join(HAN_DIRECTORY, 'NotoSansHans-Medium.otf'),
   },
   NotoKorean: {
-    normal: resolveNotoFont('@embedpdf/fonts-kr', 'NotoSansKR-Regular.otf'),
-    bold: resolveNotoFont('@embedpdf/fonts-kr', 'NotoSansKR-Medium.otf'),
+    normal: path.join(KOREAN_DIRECTORY, 'NotoSansKR-Regular.otf'),
+    bold: path.join(KOREAN_DIRECTORY, 'NotoSansKR-Medium.otf'),
   },
 };
 

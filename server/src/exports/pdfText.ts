@@ -10,6 +10,8 @@ export const BODY_FONT_SIZE = 8.5;
 const RIGHT_TO_LEFT_LETTER = /[\p{Script=Arabic}\p{Script=Hebrew}\p{Script=Nko}]/u;
 /** Letters that are shaped together, with their marks, tatweels and joiners. */
 const RIGHT_TO_LEFT_WORD = String.raw`(?:(?=[\p{L}\p{N}])${RIGHT_TO_LEFT_LETTER.source}|[\p{M}\u0640\p{Join_Control}])+`;
+/** A line may end after any Chinese, Japanese or Korean character. */
+const UNBREAKABLE_CHARACTER = String.raw`[^\s\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}]`;
 const RUN_PATTERN = new RegExp(String.raw`${RIGHT_TO_LEFT_WORD}|\p{ASCII}+|.`, 'gsu');
 
 const bidi = createBidi();
@@ -22,6 +24,7 @@ interface TextStyle {
 interface TextRun {
   text: string;
   font: FontFamily;
+  wordBreak?: 'break-all';
 }
 
 function splitIntoRuns(text: string): TextRun[] {
@@ -43,9 +46,23 @@ function measureText(text: string, {fontSize = BODY_FONT_SIZE, bold = false}: Te
   }, 0);
 }
 
+/** How many characters of the full em width fit `maxWidth`. */
+function getMaxWordLength(maxWidth: number, {fontSize = BODY_FONT_SIZE}: TextStyle): number {
+  return Math.floor(maxWidth / fontSize);
+}
+
+/** pdfmake lets a word of several runs overflow its column, so a long one may break anywhere. */
+function splitIntoWrappingRuns(paragraph: string, maxWordLength: number): TextRun[] {
+  const longWordPattern = new RegExp(`(${UNBREAKABLE_CHARACTER}{${maxWordLength + 1},})`, 'u');
+  return paragraph.split(longWordPattern).flatMap(part => {
+    const wordBreak = longWordPattern.test(part) ? 'break-all' : undefined;
+    return splitIntoRuns(part).map(run => ({...run, wordBreak}));
+  });
+}
+
 /** The index ranges of lines that fit `maxWidth`, without their trailing spaces. */
 function findLineRanges(paragraph: string, maxWidth: number, style: TextStyle) {
-  const maxWordLength = Math.floor(maxWidth / (style.fontSize ?? BODY_FONT_SIZE));
+  const maxWordLength = getMaxWordLength(maxWidth, style);
   const lines: {start: number; end: number; width: number}[] = [];
   for (const {0: word, index} of paragraph.matchAll(
     new RegExp(`\\S{1,${maxWordLength}} ?`, 'gu'),
@@ -70,7 +87,7 @@ function restoreReadingOrder({text, font}: TextRun): TextRun {
 /** The order of right-to-left words depends on where lines end, so this breaks them too. */
 function layOutParagraph(paragraph: string, maxWidth: number, style: TextStyle): TextRun[][] {
   if (!RIGHT_TO_LEFT_LETTER.test(paragraph)) {
-    return [splitIntoRuns(paragraph)];
+    return [splitIntoWrappingRuns(paragraph, getMaxWordLength(maxWidth, style))];
   }
   const levels = bidi.getEmbeddingLevels(paragraph);
   return findLineRanges(paragraph, maxWidth, style).map(({start, end}) => {
