@@ -14,26 +14,9 @@ import type {Database} from '../database/connection';
 import {matchesFilters} from '../database/expressions';
 import {findRecords} from '../records/recordQueries';
 import {fetchShipStatus} from '../ships/shipQueries';
-import {assertVisibleTarget} from '../visits/draftRules';
-import {assertVisibleOperationTargets} from '../visits/operationService';
 import {loadVisitContent, type StoredVisit} from '../visits/visitService';
 
 type VisitContent = Awaited<ReturnType<typeof loadVisitContent>>;
-
-/** A target that was published when it was chosen may have been unpublished since. */
-async function assertVisibleTargets(database: Database, content: VisitContent): Promise<void> {
-  for (const operation of content.operations) {
-    await assertVisibleOperationTargets(database, operation);
-  }
-  for (const {replacesId, visitId} of content.certificates) {
-    await assertVisibleTarget(database, {
-      field: 'replacesId',
-      entity: 'certificate',
-      targetId: replacesId,
-      draftVisitId: visitId,
-    });
-  }
-}
 
 /** Maps the id of each certificate or copy in `content` to the title of the one that it replaces. */
 async function loadReplacedTitles(
@@ -91,7 +74,6 @@ export async function buildPreview(
 ): Promise<PublishPreview> {
   const status = await fetchShipStatus(database, staff, visit.shipId);
   const content = await loadVisitContent(database, visit);
-  await assertVisibleTargets(database, content);
 
   const plan = visit.published
     ? {changes: visit.appliedChanges, warnings: []}

@@ -1,11 +1,14 @@
 import {groupBy, type RecordChange} from '@keelmark/core';
 
 import type {Reader} from '../access/access';
+import type {Database} from '../database/connection';
 import {isAnyOf} from '../database/expressions';
 import {ApiError} from '../http/apiError';
 import {findRecords} from '../records/recordQueries';
 import type {RecordWriter} from '../records/recordWriter';
-import type {StoredVisit} from '../visits/visitService';
+import {assertVisibleTarget} from '../visits/draftRules';
+import {assertVisibleOperationTargets} from '../visits/operationService';
+import {loadVisitContent, type StoredVisit} from '../visits/visitService';
 import {buildPreview} from './preview';
 import {readPublishingClock} from './publishingClock';
 import {findUnpublishBlocker} from './unpublishBlockers';
@@ -30,6 +33,22 @@ async function applyChanges(
   }
 }
 
+/** A target that was published when it was chosen may have been unpublished since. */
+async function assertVisibleTargets(database: Database, visit: StoredVisit): Promise<void> {
+  const content = await loadVisitContent(database, visit);
+  for (const operation of content.operations) {
+    await assertVisibleOperationTargets(database, operation);
+  }
+  for (const {replacesId, visitId} of content.certificates) {
+    await assertVisibleTarget(database, {
+      field: 'replacesId',
+      entity: 'certificate',
+      targetId: replacesId,
+      draftVisitId: visitId,
+    });
+  }
+}
+
 /** Publishes `visit`. With a `fingerprint`, refuses unless the preview is still the same. */
 export async function publishVisit(
   writer: RecordWriter,
@@ -44,6 +63,7 @@ export async function publishVisit(
   if (visit.date > latestVisitDate) {
     throw new ApiError('conflict', 'A survey dated in the future cannot be published');
   }
+  await assertVisibleTargets(writer.transaction, visit);
 
   const preview = await buildPreview(writer.transaction, staff, visit);
   if (fingerprint !== undefined && fingerprint !== preview.fingerprint) {
