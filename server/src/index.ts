@@ -2,7 +2,7 @@ export {findCaller, startSession} from './accounts/sessions';
 export {runCommand} from './commands/runCommand';
 export {insertRows, type TableRow} from './database/bulkWrites';
 export {createPool, openDatabase, wrapPool, type Database} from './database/connection';
-export {COMPRESSION_OPTIONS} from './http/api';
+export {addCompression} from './http/compression';
 export {rebuildReadModel} from './readModel/readModel';
 export {startServer, type RunningServer} from './server';
 export {loadEnvFile, type Settings} from './settings';

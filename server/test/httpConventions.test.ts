@@ -49,6 +49,17 @@ describe('a read', () => {
     expect((await response.json()).ship.id).toBe(records.ship.id);
   });
 
+  test.each([
+    ['gzip', 'gzip'],
+    ['gzip;q=0.5', 'gzip'],
+    ['gzip;q=0', null],
+  ])('of a large body that accepts %s has the encoding %s', async (accepted, expected) => {
+    const headers = {'accept-encoding': accepted};
+    const response = await staff.send('GET', '/openapi.json', undefined, headers);
+    expect(response.headers.get('content-encoding')).toBe(expected);
+    expect((await response.json()).info.title).toBe('Keelmark API');
+  });
+
   test.each(['/ships', `/ships/${randomUUID()}`, '/unknown'])(
     'of %s forbids caching',
     async path => {

@@ -65,15 +65,10 @@ export function selectPageJson(
   `;
 }
 
-export function formatPageJson(page: PageJson | undefined): Buffer {
+export function formatPageJson(page: PageJson | undefined): string {
   if (!page) {
     throw new Error('The query of selectPageJson returned no row');
   }
   const nextCursor = page.sortKeys && encodeCursor(page.sortKeys);
-  const parts = [
-    '{"items":[',
-    page.itemsJson ?? '',
-    `],"nextCursor":${JSON.stringify(nextCursor)}}`,
-  ];
-  return Buffer.concat(parts.map(part => Buffer.from(part)));
+  return `{"items":[${page.itemsJson ?? ''}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

@@ -104,7 +104,7 @@ export async function fetchFleetDeadlinesJson(
   database: Database,
   reader: Reader,
   query: FleetDeadlineQuery,
-): Promise<Buffer> {
+): Promise<string> {
   const {shipId, state, today, from, to} = query;
   const values = {shipId, state, today, from, to, ...getPageValues(query, BY_DUE_DATE)};
   return formatPageJson(await fetchDeadlinePage(database, reader, values));
@@ -115,6 +115,5 @@ export async function listFleetDeadlines(
   reader: Reader,
   query: FleetDeadlineQuery,
 ): Promise<Page<FleetDeadline>> {
-  const json = await fetchFleetDeadlinesJson(database, reader, query);
-  return JSON.parse(json.toString()) as Page<FleetDeadline>;
+  return JSON.parse(await fetchFleetDeadlinesJson(database, reader, query)) as Page<FleetDeadline>;
 }

@@ -113,7 +113,7 @@ export async function fetchFleetJson(
   database: Database,
   reader: Reader,
   query: SearchQuery,
-): Promise<string | Buffer> {
+): Promise<string> {
   if (reader.role === 'psc') {
     return JSON.stringify(await listInspectedShips(database, reader, query));
   }

@@ -1,5 +1,4 @@
 import {hash, randomUUID} from 'node:crypto';
-import compress, {type FastifyCompressOptions} from '@fastify/compress';
 import etag from '@fastify/etag';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -8,6 +7,7 @@ import {serializerCompiler, type ZodTypeProvider} from 'fastify-type-provider-zo
 import type {z} from 'zod';
 
 import {authorizeRequest} from './authorization';
+import {addCompression} from './compression';
 import {handleError, handleUnknownRoute} from './errorHandler';
 import {openApiOptions} from './openApi';
 import type {Api} from './routeTypes';
@@ -15,20 +15,6 @@ import type {Api} from './routeTypes';
 /** A socket that stays silent this long is closed. A slow transfer that keeps moving is not. */
 const IDLE_SOCKET_TIMEOUT_MS = 5 * 60_000;
 const MAX_JSON_BODY_BYTES = 4 * 1024 * 1024;
-
-export const COMPRESSION_OPTIONS: FastifyCompressOptions = {
-  encodings: ['gzip'],
-  globalDecompression: false,
-  detectAlreadyCompressed: false,
-  zlibOptions: {
-    // Half the CPU time of the default level, for bodies that are about a tenth larger.
-    level: 3,
-    // Each output chunk of a stream costs a trip to the thread pool and a socket write.
-    chunkSize: 64 * 1024,
-  },
-  // Up to this size, compressing at once costs the event loop less than setting up a stream.
-  syncThreshold: 64 * 1024,
-};
 
 /** Stop a browser from running or embedding a served file. JSON omits them, to keep replies small. */
 const FILE_HEADERS = {
@@ -72,7 +58,7 @@ export async function createApi(
   await api.register(swagger, openApiOptions);
   // Weak, because one tag covers every content encoding of a body.
   await api.register(etag, {weak: true, hashFn: body => hash('sha1', body, 'base64')});
-  await api.register(compress, COMPRESSION_OPTIONS);
+  await addCompression(api);
 
   // Many clients set Content-Type on an empty body, which Fastify would then fail to parse.
   api.addHook('onRequest', ({raw: {headers}}, _, done) => {

@@ -1,6 +1,8 @@
 import {gunzipSync} from 'node:zlib';
 import type {FastifyReply} from 'fastify';
 
+import {acceptsGzip, GZIP_HEADERS} from './compression';
+
 /** Sends an already serialized body, which bypasses the route's response serializer. */
 export function sendJsonText(reply: FastifyReply, json: string | Buffer): FastifyReply {
   // Encoded once here; the ETag and the compression would each encode a string again.
@@ -8,11 +10,11 @@ export function sendJsonText(reply: FastifyReply, json: string | Buffer): Fastif
   return reply.type('application/json; charset=utf-8').send(body);
 }
 
-/** Sends a stored body. Any `Accept-Encoding` without a plain `gzip` is negotiated as usual. */
+/** Sends a body that is stored compressed. */
 export function sendGzippedJson(reply: FastifyReply, gzippedJson: Buffer): FastifyReply {
-  if (!reply.request.headers['accept-encoding']?.split(/\s*,\s*/).includes('gzip')) {
+  if (!acceptsGzip(reply.request)) {
     return sendJsonText(reply, gunzipSync(gzippedJson));
   }
-  void reply.headers({'content-encoding': 'gzip', vary: 'accept-encoding'});
+  void reply.headers(GZIP_HEADERS);
   return sendJsonText(reply, gzippedJson);
 }
