@@ -41,8 +41,11 @@ export function useImportRun(file: StagedFile) {
     queryFn: () => api.request('GET', progressPath, importProgressSchema),
     enabled: mutation.isPending && progressId !== undefined,
     refetchInterval: PROGRESS_INTERVAL_MS,
+    // An import has no progress at its start, so the first request waits one interval.
+    initialData: null,
+    staleTime: Infinity,
     retry: false,
     gcTime: 0,
   });
-  return {mutation, upload, progress, totalBytes: file.sizeBytes};
+  return {mutation, upload, progress: progress ?? undefined, totalBytes: file.sizeBytes};
 }
