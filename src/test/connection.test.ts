@@ -1,6 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 
+import {SessionService} from '@domain/session/sessionService';
+
 import {buildCertificate, buildShip, getRelativeDate} from '../../dev/fakeApi/seed/builders';
 import {SEED_COMPANIES, SEED_IDS} from '../../dev/fakeApi/seed/seedConstants';
 import {
@@ -197,4 +199,18 @@ describe('with cached records', () => {
     await expectText('Avocet');
     await expectNoText(OFFLINE_BANNER);
   });
+});
+
+test('"Try again" on a disabled form checks the server at once', async () => {
+  await openSession();
+  api.switches.isNetworkDown = true;
+  launchApp('/settings/password');
+  await expectText('Needs a connection');
+  const probeServer = jest.spyOn(SessionService.prototype, 'probeServer');
+  api.switches.isNetworkDown = false;
+
+  fireEvent.press(screen.getByText('Try again'));
+
+  expect(probeServer).toHaveBeenCalledTimes(1);
+  await expectNoText('Needs a connection');
 });

@@ -5,6 +5,7 @@ import {LAYOUT} from '@theme/theme';
 
 import {Button} from '../Button/Button';
 import {Notice} from '../Notice/Notice';
+import {OfflineNotice} from '../OfflineNotice/OfflineNotice';
 import {Screen, type ScreenProps} from '../Screen/Screen';
 import {ScrollContent} from '../ScrollContent/ScrollContent';
 
@@ -39,9 +40,7 @@ export function FormScreen({
       {...screenProps}
       footer={
         <>
-          {isOffline && (
-            <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />
-          )}
+          {isOffline && <OfflineNotice />}
           {!isOffline && formError !== undefined && <Notice tone="red" message={formError} />}
           {footer}
           <Button

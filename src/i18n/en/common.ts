@@ -22,6 +22,7 @@ export const common = {
   checkFields: 'Check the marked fields.',
   refresh: 'Refresh',
   retry: 'Retry',
+  tryAgain: 'Try again',
   save: 'Save',
   needsConnection: 'Needs a connection',
   unexpectedError: 'Something went wrong. Try again.',

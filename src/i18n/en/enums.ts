@@ -8,7 +8,6 @@ export const enums = {
     no_due_dates: 'No due dates',
     open: 'Open',
     cleared: 'Cleared',
-    draft: 'Draft',
     published: 'Published',
   },
   alert: ALERT_LABELS,

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 
 import {runInBackground} from '@infra/backgroundTask';
 import {useDevice} from '@infra/device/deviceContext';
-import {reportReachability, useIsOffline} from '@store/connectivityStore';
+import {reportReachability, useConnectivityStore, useIsOffline} from '@store/connectivityStore';
 
 import {useSessionService} from '../sessionService';
 
@@ -20,10 +20,16 @@ export function useConnectivityMonitor(): void {
     if (!isOffline) {
       return undefined;
     }
-    const timer = setInterval(
-      () => runInBackground(sessionService.probeServer()),
-      PROBE_INTERVAL_MS,
-    );
-    return () => clearInterval(timer);
+    const probeServer = () => runInBackground(sessionService.probeServer());
+    const timer = setInterval(probeServer, PROBE_INTERVAL_MS);
+    const unsubscribe = useConnectivityStore.subscribe((current, previous) => {
+      if (current.probeRequestCount > previous.probeRequestCount) {
+        probeServer();
+      }
+    });
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }, [isOffline, sessionService]);
 }

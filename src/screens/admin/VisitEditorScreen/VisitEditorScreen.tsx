@@ -5,7 +5,7 @@ import {IconButton} from '@components/IconButton/IconButton';
 import {InfoCard} from '@components/InfoCard/InfoCard';
 import {ListRow} from '@components/ListRow/ListRow';
 import {RowGroup} from '@components/ListRow/RowGroup';
-import {Notice} from '@components/Notice/Notice';
+import {OfflineNotice} from '@components/OfflineNotice/OfflineNotice';
 import {ResourceView} from '@components/Resource/ResourceView';
 import {Screen} from '@components/Screen/Screen';
 import {StateBadge} from '@components/StateBadge/StateBadge';
@@ -87,9 +87,7 @@ export function VisitEditorScreen({route}: RouteProps<'VisitEditor'>) {
       footer={
         resource.data && (
           <>
-            {isOffline && (
-              <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />
-            )}
+            {isOffline && <OfflineNotice />}
             {mainAction}
           </>
         )

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {IconName} from '@components/Icon/Icon';
-import {Notice} from '@components/Notice/Notice';
+import {OfflineNotice} from '@components/OfflineNotice/OfflineNotice';
 import {Screen} from '@components/Screen/Screen';
 import {SearchField} from '@components/SearchField/SearchField';
 import type {EditableEntity} from '@domain/admin/adminApi';
@@ -51,9 +51,7 @@ export function RecordListScreen<Item extends {id: string}>({
       resource={table.resource}
       maxWidth={LAYOUT.tableWidth}
       floatingButton={addButton}
-      footer={
-        isOffline && <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />
-      }
+      footer={isOffline && <OfflineNotice />}
     >
       <AdminTable
         {...table}

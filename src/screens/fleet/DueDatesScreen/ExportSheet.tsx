@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ListRow} from '@components/ListRow/ListRow';
 import {RowGroup} from '@components/ListRow/RowGroup';
 import {Notice} from '@components/Notice/Notice';
+import {OfflineNotice} from '@components/OfflineNotice/OfflineNotice';
 import {Sheet} from '@components/Sheet/Sheet';
 import {Spinner} from '@components/Spinner/Spinner';
 import {Text} from '@components/Text/Text';
@@ -32,7 +33,7 @@ export function ExportSheet({filter, itemCount, onClose}: ExportSheetProps) {
   return (
     <Sheet title={t('planning.export.title')} height="55%" onClose={onClose}>
       <Text color="textSecond">{t('planning.export.message', {count: itemCount})}</Text>
-      {isOffline && <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />}
+      {isOffline && <OfflineNotice />}
       {!isOffline && error && <Notice tone="red" message={describeError(error)} />}
       <RowGroup>
         {EXPORT_FORMATS.map(format => (

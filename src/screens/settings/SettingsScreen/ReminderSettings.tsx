@@ -6,6 +6,7 @@ import {Dialog} from '@components/Dialog/Dialog';
 import {ListRow} from '@components/ListRow/ListRow';
 import {RowGroup} from '@components/ListRow/RowGroup';
 import {Notice} from '@components/Notice/Notice';
+import {OfflineNotice} from '@components/OfflineNotice/OfflineNotice';
 import {SectionLabel} from '@components/SectionLabel/SectionLabel';
 import {SwitchRow} from '@components/SwitchRow/SwitchRow';
 import {useHasRole} from '@domain/session/useCases/useProfile';
@@ -56,9 +57,7 @@ export function ReminderSettings() {
         {coverageEnd !== undefined && (
           <Notice tone="amber" message={t('settings.reminders.partial', {date: coverageEnd})} />
         )}
-        {isOffline && (
-          <Notice tone="amber" icon="cloud-off" message={t('common.needsConnection')} />
-        )}
+        {isOffline && <OfflineNotice />}
       </Card>
 
       {isCompanyUser && (
