@@ -6,8 +6,14 @@ import {create as parseFont, type Font} from 'fontkit';
 const require = createRequire(import.meta.url);
 
 // These packages export only their entry point, beside whose directory are the font files.
-const HAN_DIRECTORY = path.resolve(require.resolve('@embedpdf/fonts-sc'), '../../fonts');
-const KOREAN_DIRECTORY = path.resolve(require.resolve('@embedpdf/fonts-kr'), '../../fonts');
+const HAN_PATH = path.resolve(
+  require.resolve('@embedpdf/fonts-sc'),
+  '../../fonts/NotoSansHans-Regular.otf',
+);
+const KOREAN_PATH = path.resolve(
+  require.resolve('@embedpdf/fonts-kr'),
+  '../../fonts/NotoSansKR-Regular.otf',
+);
 
 /** A character is printed in the first family that has it. */
 export const FONT_FAMILIES = {
@@ -21,15 +27,9 @@ export const FONT_FAMILIES = {
     normal: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'),
     bold: require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf'),
   },
-  /** Simplified and traditional Chinese, and Japanese. */
-  NotoHan: {
-    normal: path.join(HAN_DIRECTORY, 'NotoSansHans-Regular.otf'),
-    bold: path.join(HAN_DIRECTORY, 'NotoSansHans-Medium.otf'),
-  },
-  NotoKorean: {
-    normal: path.join(KOREAN_DIRECTORY, 'NotoSansKR-Regular.otf'),
-    bold: path.join(KOREAN_DIRECTORY, 'NotoSansKR-Medium.otf'),
-  },
+  /** Chinese and Japanese. CJK fonts are slow to embed, so each has only one weight. */
+  NotoHan: {normal: HAN_PATH, bold: HAN_PATH},
+  NotoKorean: {normal: KOREAN_PATH, bold: KOREAN_PATH},
 };
 
 export type FontFamily = keyof typeof FONT_FAMILIES;
@@ -38,7 +38,7 @@ export const DEFAULT_FONT_FAMILY: FontFamily = 'Roboto';
 
 const loadedFonts = new Map<string, Font>();
 
-/** Reads a font on first use, because the CJK ones take 26 MB and most reports need none. */
+/** Reads a font on first use, because the CJK ones take 13 MB and most reports need none. */
 export function loadFont(family: FontFamily, isBold: boolean): Font {
   const filePath = FONT_FAMILIES[family][isBold ? 'bold' : 'normal'];
   const font = loadedFonts.get(filePath) ?? (parseFont(readFileSync(filePath)) as Font);
