@@ -58,7 +58,7 @@ function hasDueState(states: RawBuilder<DueState[]>, today: RawBuilder<string>) 
 }
 
 function selectDeadlineRows(reader: ReaderScope, values: Placeholders<DeadlineValues>) {
-  const {shipId, state, today, from, to} = values;
+  const {shipId, state, today, from, to, limit} = values;
   const filters = [
     state && today && hasDueState(state, today),
     from && sql`"dueDate" >= ${from}`,
@@ -70,8 +70,18 @@ function selectDeadlineRows(reader: ReaderScope, values: Placeholders<DeadlineVa
     return selectPageRows(selectMatching(sql`true`), BY_DUE_DATE, values);
   }
 
+  // Any `limit + 1` matching rows bound the page's dates, so a few of each ship spare most sorting.
+  const sampleOfShip = selectPageRows(selectMatching(sql`"shipId" = ship.id`), BY_DUE_DATE, {
+    ...values,
+    limit: sql`(select 3 * ${limit} / (2 * count(*) + 1) from fleet)`,
+  });
+  const isWithinPageDates = sql`"dueDate" <= coalesce((
+    select "dueDate" from (select distinct id from fleet) as ship, lateral (${sampleOfShip}) as sample
+    order by "dueDate" offset ${limit} limit 1
+  ), 'infinity')`;
+
   // `offset 0` and `is true` stop the planner from turning either form into the other.
-  const ofSmallFleet = sql`${selectMatching(sql`"shipId" = any(array(table fleet))`)} offset 0`;
+  const ofSmallFleet = sql`${selectMatching(sql`"shipId" = any(array(table fleet)) and ${isWithinPageDates}`)} offset 0`;
   const keysOfLargeFleet = sql`
     select "dueDate", "itemId", kind
     from (${selectMatching(sql`("shipId" in (table fleet)) is true`)}) as matching
