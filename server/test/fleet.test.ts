@@ -80,6 +80,15 @@ describe('search', () => {
     expect(await searchShips('LaNd')).toHaveLength(3);
   });
 
+  test.each(['sjovik aegir', 'SJØVIK'])('ignores the diacritics of a name for "%s"', async text => {
+    const {id} = await staff.post('/companies', {
+      name: `Sjøvik Ægir ${text.length}`,
+      kind: 'owner',
+    });
+
+    expect(await listIds(staff, `/companies?q=${encodeURIComponent(text)}`)).toContain(id);
+  });
+
   test('matches an ID number with its prefix', async () => {
     expect(await searchShips(`IMO ${ships[1].imoNumber}`)).toEqual([ships[1].id]);
   });

@@ -12,14 +12,25 @@ export function isAnyOf(column: string, values: readonly string[]): RawBuilder<S
   return sql<SqlBool>`${sql.ref(column)} = any(${values})`;
 }
 
-/** Case-insensitive substring match. `text` is literal: `%` and `_` are not wildcards. */
+/** Removes case and diacritics. ASCII text takes the first branch, which is faster. */
+function normalizeText(text: Expression<unknown>): RawBuilder<string> {
+  return sql`case
+    when octet_length(${text}) = length(${text}) then lower(${text} collate "C")
+    else lower(unaccent(${text}))
+  end`;
+}
+
+/** Matches a substring regardless of case and diacritics. `%` and `_` are not wildcards. */
 export function containsText(
   column: string,
   text: string | Expression<string> = '',
 ): RawBuilder<SqlBool> {
-  return text === ''
-    ? sql<SqlBool>`true`
-    : sql<SqlBool>`strpos(lower(${sql.ref(column)}), lower(${text})) > 0`;
+  if (text === '') {
+    return sql<SqlBool>`true`;
+  }
+  // As a subquery, the search text is normalized once instead of for every row.
+  const searchText = sql`(select ${normalizeText(sql`${text}::text`)})`;
+  return sql<SqlBool>`strpos(${normalizeText(sql.ref(column))}, ${searchText}) > 0`;
 }
 
 /** Matches each column of `filters` whose value is defined. */

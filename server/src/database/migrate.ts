@@ -9,6 +9,7 @@ import {readModelMigration} from './migrations/0004-readModel';
 import {recordViewsMigration} from './migrations/0005-recordViews';
 import {draftSurveysMigration} from './migrations/0006-draftSurveys';
 import {fleetItemJsonMigration} from './migrations/0007-fleetItemJson';
+import {unaccentMigration} from './migrations/0008-unaccent';
 
 /** A released migration is never edited; a schema change appends a new one. */
 export const MIGRATIONS = {
@@ -19,6 +20,7 @@ export const MIGRATIONS = {
   '0005-recordViews': recordViewsMigration,
   '0006-draftSurveys': draftSurveysMigration,
   '0007-fleetItemJson': fleetItemJsonMigration,
+  '0008-unaccent': unaccentMigration,
 };
 
 /** The last migration also rebuilds the read model, whose code works only on the latest schema. */
