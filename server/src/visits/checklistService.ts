@@ -7,7 +7,7 @@ import type {
   SearchQuery,
   UpdateChecklistInput,
 } from '@keelmark/core';
-import {sql} from 'kysely';
+import {sql, type SqlBool} from 'kysely';
 
 import type {Database} from '../database/connection';
 import {containsText} from '../database/expressions';
@@ -27,24 +27,27 @@ const NEWEST_FIRST: SortOrder = {
   direction: 'desc',
 };
 
-const SEARCHED_COLUMNS = ['title', 'ships.name', 'imoNumber', 'visitPort'];
+function matchesSearch(text: string | undefined) {
+  const isMatchingShip = sql`${containsText('name', text)} or ${containsText('imoNumber', text)}`;
+  return sql<SqlBool>`(
+    ${containsText('title', text)} or "shipId" in (select id from ships where ${isMatchingShip})
+  )`;
+}
 
 export function searchChecklists(
   database: Database,
   query: SearchQuery,
 ): Promise<Page<ChecklistSummary>> {
+  // Unlike joined columns, the subqueries are evaluated only for the rows of the page.
+  const shipName = sql<string>`(select name from ships where id = checklist."shipId")`;
+  const questionCount = sql<number>`(
+    select jsonb_array_length(items) from checklists where id = checklist.id
+  )`;
   const checklists = database
     .selectFrom('checklist_view as checklist')
-    .innerJoin('ships', 'ships.id', 'checklist.shipId')
-    .select([
-      'checklist.id',
-      'title',
-      'visitDate',
-      'visitPort',
-      'ships.name as shipName',
-      sql<number>`jsonb_array_length(items)`.as('questionCount'),
-    ])
-    .where(eb => eb.or(SEARCHED_COLUMNS.map(column => containsText(column, query.q))));
+    .select(['id', 'title', 'visitDate', 'visitPort'])
+    .select([shipName.as('shipName'), questionCount.as('questionCount')])
+    .where(matchesSearch(query.q));
   return fetchPage(checklists, NEWEST_FIRST, query);
 }
 

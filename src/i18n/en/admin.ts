@@ -162,7 +162,7 @@ export const admin = {
   },
   checklist: {
     template: 'Start from an earlier checklist',
-    search: 'Search title, ship or port',
+    search: 'Search title or ship',
     questionNumber: 'Question {{position, number}}',
     addQuestion: 'Add question',
     removeQuestion: 'Remove question {{position, number}}',
