@@ -7,6 +7,7 @@ export const planning = {
     laterWindow: 'Later window',
     dueDate: 'Due date',
     overlap: 'Windows overlap',
+    itemsOf: '{{survey}}: items',
     firstDue: 'First due {{date, day}}',
     overlapTitle: 'One attendance can cover',
     overlapCaption: 'One attendance can cover {{summary}}',

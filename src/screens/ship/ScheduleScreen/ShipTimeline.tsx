@@ -49,7 +49,9 @@ export function ShipTimeline({records, ...props}: ShipTimelineProps) {
         id,
         deadlines,
         title:
-          next.kind === 'continuous_items' ? `${t('ship.items.title')}: ${next.title}` : next.title,
+          next.kind === 'continuous_items'
+            ? t('planning.timeline.itemsOf', {survey: next.title})
+            : next.title,
         caption: t(next.kind === 'certificate' ? 'ship.expires' : 'ship.due', {date: next.dueDate}),
         badge: <DeadlineBadge deadline={next} today={today} />,
         overlaps: overlaps.filter(overlap => overlap.deadlines.includes(next)),
